@@ -1,0 +1,18 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet } from 'react-native';
+import { YStack } from 'tamagui';
+import { colors } from '../theme/tokens.js';
+import { Halo } from './Halo.js';
+
+const GRADIENT_COLORS = [colors.navy, colors.black];
+
+/** Fills its parent with the gradient background and halo, behind `children`. */
+export function Backdrop({ children }) {
+  return (
+    <YStack flex={1} backgroundColor="$navy">
+      <LinearGradient colors={GRADIENT_COLORS} style={StyleSheet.absoluteFill} />
+      <Halo />
+      {children}
+    </YStack>
+  );
+}

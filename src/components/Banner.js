@@ -1,0 +1,42 @@
+import { XStack, YStack } from 'tamagui';
+import { colors } from '../theme/tokens.js';
+import { Body, Detail } from './Text.js';
+import { TextLink } from './TextLink.js';
+
+const TONES = {
+  info: { role: 'status', iconColor: colors.textOnBlueFill, backgroundColor: '$blueFill' },
+  danger: { role: 'alert', iconColor: colors.danger, backgroundColor: '$dangerFill' },
+};
+
+/** A compact notice with an optional action. `tone` is info or danger. Takes Tamagui style props. */
+export function Banner({
+  icon: Icon,
+  title,
+  message,
+  tone = 'info',
+  actionLabel,
+  onAction,
+  ...styleProps
+}) {
+  const { role, iconColor, backgroundColor } = TONES[tone];
+
+  return (
+    <XStack
+      role={role}
+      aria-live="polite"
+      alignItems="center"
+      gap="$3"
+      paddingHorizontal="$3"
+      backgroundColor={backgroundColor}
+      borderRadius="$control"
+      {...styleProps}
+    >
+      {Icon ? <Icon aria-hidden color={iconColor} size={18} /> : null}
+      <YStack flex={1} paddingVertical="$2">
+        {title ? <Body weight="semibold">{title}</Body> : null}
+        {message ? <Detail tone="secondary">{message}</Detail> : null}
+      </YStack>
+      {onAction ? <TextLink label={actionLabel} onPress={onAction} maxWidth="40%" /> : null}
+    </XStack>
+  );
+}

@@ -1,0 +1,27 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { XStack, YStack } from 'tamagui';
+import { colors } from '../theme/tokens.js';
+import { Body } from './Text.js';
+
+/** An error line that screen readers announce. Renders nothing without a `message`. */
+export function InlineError({ message }) {
+  // VoiceOver and TalkBack do not announce an element for its alert role alone.
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  if (!message) return null;
+
+  return (
+    <XStack gap="$1.5">
+      <YStack aria-hidden paddingTop="$0.5">
+        <CircleAlert color={colors.danger} size={16} />
+      </YStack>
+      <Body role="alert" tone="danger" flexShrink={1}>
+        {message}
+      </Body>
+    </XStack>
+  );
+}

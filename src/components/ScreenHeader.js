@@ -1,0 +1,31 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { XStack, YStack } from 'tamagui';
+import { IconButton } from './IconButton.js';
+import { Body, Title } from './Text.js';
+
+/** A screen's title row. `onBack` adds a back button; `right` is an element for actions. */
+export function ScreenHeader({ title, subtitle, onBack, right }) {
+  return (
+    <XStack
+      alignItems="center"
+      gap="$1"
+      minHeight={64}
+      paddingVertical="$2"
+      paddingLeft={onBack ? '$1' : '$4'}
+      paddingRight={right ? '$2' : '$4'}
+    >
+      {onBack ? <IconButton icon={ChevronLeft} label="Back" onPress={onBack} /> : null}
+      <YStack flex={1}>
+        <Title numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          {title}
+        </Title>
+        {subtitle ? (
+          <Body tone="secondary" numberOfLines={2}>
+            {subtitle}
+          </Body>
+        ) : null}
+      </YStack>
+      {right}
+    </XStack>
+  );
+}
