@@ -1,0 +1,60 @@
+import { buildActiveAssignmentsQuery } from '../assignments/queries.js';
+import { getDeletionBlocker } from '../domain/deletion.js';
+import { MESSAGES } from '../domain/messages.js';
+import { createRefusal } from '../shared/callable.js';
+import { queryRecords, readRecord } from '../shared/firestore.js';
+import { requireHeadCoach, requireMembership, requireTeamCapacity } from '../teams/memberships.js';
+
+async function requireUnusedItem(context, { teamId, payload }) {
+  const { db } = context;
+  const workoutsQuery = db
+    .collection('workouts')
+    .where('teamId', '==', teamId)
+    .where('archived', '==', false);
+  const blocker = getDeletionBlocker(payload.drillId ?? payload.workoutId, {
+    workouts: await queryRecords(context, workoutsQuery),
+    activeAssignments: await queryRecords(context, buildActiveAssignmentsQuery(db, teamId)),
+  });
+  if (blocker) throw createRefusal('failed-precondition', blocker);
+}
+
+async function requireAssignableItem(context, { teamId, payload }) {
+  const { workoutId, drillId, name } = payload.content;
+  const item = await readRecord(context, workoutId ? 'workouts' : 'drills', workoutId ?? drillId);
+  if (item?.teamId !== teamId || item.archived) {
+    throw createRefusal('failed-precondition', `“${name}” is no longer in the library.`);
+  }
+}
+
+/** Counts results that the trigger has not processed yet too, so a cancel cannot overtake one. */
+async function requireCancellableAssignment(context, { payload }) {
+  const query = context.db
+    .collection('shotResults')
+    .where('assignmentId', '==', payload.assignmentId)
+    .limit(1);
+  if ((await queryRecords(context, query)).length > 0) {
+    throw createRefusal('failed-precondition', MESSAGES.cancelAfterResults);
+  }
+  const assignment = await readRecord(context, 'assignments', payload.assignmentId);
+  if (assignment.status === 'closed') {
+    throw createRefusal('failed-precondition', 'This assignment has already closed.');
+  }
+}
+
+const PRECONDITIONS = {
+  deleteDrill: requireUnusedItem,
+  deleteWorkout: requireUnusedItem,
+  createAssignments: requireAssignableItem,
+  cancelAssignment: requireCancellableAssignment,
+};
+
+export function authorizeEdit(context, edit, caller) {
+  if (edit.type === 'createTeam') return requireTeamCapacity(context, caller);
+  if (edit.type === 'updateTeam') return requireHeadCoach(context, edit.teamId, caller);
+  return requireMembership(context, edit.teamId, caller);
+}
+
+/** Throws a refusal if the team's current data does not allow `edit`. */
+export async function checkPreconditions(context, edit) {
+  await PRECONDITIONS[edit.type]?.(context, edit);
+}

@@ -1,0 +1,3 @@
+import { defineFunctions } from './defineFunctions.js';
+
+export const arcbook = defineFunctions({});
