@@ -33,8 +33,16 @@ export function Banner({
     >
       {Icon ? <Icon aria-hidden color={iconColor} size={18} /> : null}
       <YStack flex={1} paddingVertical="$2">
-        {title ? <Body weight="semibold">{title}</Body> : null}
-        {message ? <Detail tone="secondary">{message}</Detail> : null}
+        {title ? (
+          <Body isProportional weight="semibold">
+            {title}
+          </Body>
+        ) : null}
+        {message ? (
+          <Detail isProportional tone="secondary">
+            {message}
+          </Detail>
+        ) : null}
       </YStack>
       {onAction ? <TextLink label={actionLabel} onPress={onAction} maxWidth="40%" /> : null}
     </XStack>

@@ -57,6 +57,7 @@ export function Button({
         {isBusy ? <ActivityIndicator aria-hidden color={color} /> : null}
         {Icon && !isBusy ? <Icon aria-hidden color={color} size={18} strokeWidth={2.5} /> : null}
         <Body
+          isProportional
           weight="bold"
           color={color}
           fontSize={isCompact ? 13 : 15}

@@ -30,8 +30,14 @@ export function CheckboxRow({ label, detail, isChecked, onChange }) {
         {isChecked ? <Check color={colors.ink} size={16} strokeWidth={3} /> : null}
       </YStack>
       <YStack flex={1}>
-        <CardTitle weight="regular">{label}</CardTitle>
-        {detail ? <Detail tone="secondary">{detail}</Detail> : null}
+        <CardTitle isProportional weight="regular">
+          {label}
+        </CardTitle>
+        {detail ? (
+          <Detail isProportional tone="secondary">
+            {detail}
+          </Detail>
+        ) : null}
       </YStack>
     </Touchable>
   );

@@ -31,7 +31,7 @@ export function ChoiceGroup({ label, options, value, onChange, error, hint, opti
               borderRadius={22}
               {...optionStyle}
             >
-              <Body weight="semibold" color={isSelected ? '$ink' : '$text'}>
+              <Body isProportional weight="semibold" color={isSelected ? '$ink' : '$text'}>
                 {option.label}
               </Body>
             </Touchable>

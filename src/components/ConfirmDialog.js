@@ -53,10 +53,14 @@ export function ConfirmDialog({
           contentContainerStyle={CONTENT_STYLE}
         >
           <YStack gap="$2">
-            <Title aria-level={2} fontSize={18} lineHeight={24}>
+            <Title isProportional aria-level={2} fontSize={18} lineHeight={24}>
               {title}
             </Title>
-            {message ? <Body tone="secondary">{message}</Body> : null}
+            {message ? (
+              <Body isProportional tone="secondary">
+                {message}
+              </Body>
+            ) : null}
           </YStack>
           {children}
           <InlineError message={error} />

@@ -35,11 +35,18 @@ export function EmptyState({ icon: Icon, title, message, actionLabel, onAction, 
         <Icon color={iconColor} size={32} strokeWidth={1.75} />
       </YStack>
       <YStack gap="$2" width="100%" maxWidth={320}>
-        <Title aria-level={2} weight="bold" fontSize={18} lineHeight={24} textAlign="center">
+        <Title
+          isProportional
+          aria-level={2}
+          weight="bold"
+          fontSize={18}
+          lineHeight={24}
+          textAlign="center"
+        >
           {title}
         </Title>
         {message ? (
-          <Body tone="secondary" textAlign="center">
+          <Body isProportional tone="secondary" textAlign="center">
             {message}
           </Body>
         ) : null}

@@ -11,7 +11,11 @@ export function Field({ label, error, hint, children, ...styleProps }) {
       </Body>
       {children}
       <InlineError message={error} />
-      {hint && !error ? <Detail tone="secondary">{hint}</Detail> : null}
+      {hint && !error ? (
+        <Detail isProportional tone="secondary">
+          {hint}
+        </Detail>
+      ) : null}
     </YStack>
   );
 }

@@ -19,7 +19,7 @@ export function InlineError({ message }) {
       <YStack aria-hidden paddingTop="$0.5">
         <CircleAlert color={colors.danger} size={16} />
       </YStack>
-      <Body role="alert" tone="danger" flexShrink={1}>
+      <Body isProportional role="alert" tone="danger" flexShrink={1}>
         {message}
       </Body>
     </XStack>

@@ -4,6 +4,12 @@ import { colors } from '../theme/tokens.js';
 import { Card } from './Card.js';
 import { CardTitle, Detail } from './Text.js';
 
+const CHEVRON = (
+  <YStack aria-hidden marginHorizontal={-6}>
+    <ChevronRight color={colors.textSecondary} size={18} />
+  </YStack>
+);
+
 /**
  * A card row with optional `left` and `right` elements. With `onPress` it shows a chevron, and
  * `left` and `right` must contain no control. Other props, such as `label`, go to Card.
@@ -21,15 +27,17 @@ export function ListRow({ title, subtitle, left, right, onPress, ...props }) {
     >
       {left}
       <YStack flex={1} gap="$0.5">
-        <CardTitle numberOfLines={2}>{title}</CardTitle>
-        {subtitle ? <Detail tone="secondary">{subtitle}</Detail> : null}
+        <CardTitle isProportional numberOfLines={2}>
+          {title}
+        </CardTitle>
+        {subtitle ? (
+          <Detail isProportional tone="secondary">
+            {subtitle}
+          </Detail>
+        ) : null}
       </YStack>
       {right}
-      {onPress ? (
-        <YStack aria-hidden marginHorizontal={-6}>
-          <ChevronRight color={colors.textSecondary} size={18} />
-        </YStack>
-      ) : null}
+      {onPress ? CHEVRON : null}
     </Card>
   );
 }

@@ -33,14 +33,14 @@ export function PickerField({
         alignItems="center"
         minHeight="$field"
         paddingLeft="$3"
-        paddingRight={10}
+        paddingRight="$2"
         paddingVertical="$2"
         backgroundColor="$cardFill"
         borderWidth={1}
         borderColor={error ? '$danger' : '$fieldBorder'}
         borderRadius="$control"
       >
-        <Body flex={1} tone={valueText ? 'default' : 'secondary'}>
+        <Body isProportional flex={1} tone={valueText ? 'default' : 'secondary'}>
           {text}
         </Body>
         <Icon aria-hidden color={colors.textSecondary} size={16} />

@@ -16,11 +16,11 @@ export function ScreenHeader({ title, subtitle, onBack, right }) {
     >
       {onBack ? <IconButton icon={ChevronLeft} label="Back" onPress={onBack} /> : null}
       <YStack flex={1}>
-        <Title numberOfLines={2} maxFontSizeMultiplier={1.4}>
+        <Title isProportional numberOfLines={2} maxFontSizeMultiplier={1.4}>
           {title}
         </Title>
         {subtitle ? (
-          <Body tone="secondary" numberOfLines={2}>
+          <Body isProportional tone="secondary" numberOfLines={2}>
             {subtitle}
           </Body>
         ) : null}

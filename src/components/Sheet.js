@@ -43,7 +43,14 @@ export function Sheet({ isOpen, onClose, title, children, footer }) {
         style={[PANEL_STYLE, ENTER_ANIMATION, { paddingBottom: insets.bottom + space[3] }]}
       >
         <XStack alignItems="center" gap="$2" paddingLeft="$4" paddingRight="$1.5" paddingTop="$2">
-          <Title aria-level={2} flex={1} fontSize={18} lineHeight={24} numberOfLines={2}>
+          <Title
+            isProportional
+            aria-level={2}
+            flex={1}
+            fontSize={18}
+            lineHeight={24}
+            numberOfLines={2}
+          >
             {title}
           </Title>
           <IconButton icon={X} label="Close" color={colors.textSecondary} onPress={onClose} />

@@ -10,7 +10,10 @@ export const Body = styled(Text, {
   fontSize: 14,
   lineHeight: 20,
   fontVariant: ['tabular-nums'],
+  textAlign: 'left',
   variants: {
+    // Inter's tabular figures also widen the hyphen, so names and sentences opt out.
+    isProportional: { true: { fontVariant: ['proportional-nums'] } },
     tone: {
       default: { color: '$text' },
       secondary: { color: '$textSecondary' },
@@ -39,6 +42,7 @@ export const SectionHeading = styled(Body, {
   role: 'heading',
   'aria-level': 2,
   weight: 'bold',
+  isProportional: true,
   letterSpacing: 1,
   textTransform: 'uppercase',
 });

@@ -5,7 +5,7 @@ import { Touchable } from './Touchable.js';
 export function TextLink({ label, tone = 'accent', ...props }) {
   return (
     <Touchable label={label} alignItems="center" justifyContent="center" {...props}>
-      <Body tone={tone} weight="semibold">
+      <Body isProportional tone={tone} weight="semibold">
         {label}
       </Body>
     </Touchable>

@@ -19,7 +19,7 @@ export const colors = {
   cyanFill: 'rgba(0, 224, 255, 0.12)',
   selectedFill: 'rgba(0, 224, 255, 0.15)',
   blueFill: 'rgba(81, 108, 255, 0.2)',
-  dangerFill: 'rgba(243, 120, 120, 0.12)',
+  dangerFill: '#2C1A27',
   tabBarFill: 'rgba(10, 15, 26, 0.95)',
   scrim: 'rgba(0, 0, 0, 0.7)',
 
