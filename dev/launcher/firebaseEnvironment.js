@@ -1,0 +1,30 @@
+import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { OFFLINE_ENVIRONMENT } from './offlineEnvironment.js';
+
+/** Returns environment variables that give one run of the Firebase CLI its own state directory. */
+export async function createFirebaseEnvironment(lifecycle) {
+  const directory = await mkdtemp(path.join(tmpdir(), 'arcbook-'));
+  lifecycle.defer(() => rm(directory, { recursive: true, force: true }));
+
+  // The CLI downloads its message of the day unless its config holds a recent one.
+  await mkdir(path.join(directory, 'configstore'));
+  await writeFile(
+    path.join(directory, 'configstore/firebase-tools.json'),
+    JSON.stringify({ motd: { fetched: Date.now() } }),
+  );
+
+  return {
+    ...OFFLINE_ENVIRONMENT,
+    FORCE_COLOR: undefined,
+    NO_COLOR: '1',
+    FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+    // Keeps the developer's Firebase login out of the emulated functions.
+    XDG_CONFIG_HOME: directory,
+    // An export locates its suite through a temporary file named after the project. In a shared
+    // directory the test suite would delete that file, and the dev suite could not save its data.
+    TMPDIR: directory,
+    TEMP: directory,
+  };
+}

@@ -1,0 +1,2 @@
+// The script that `firebase emulators:exec` runs. It exits when its standard input closes.
+process.stdin.resume();
