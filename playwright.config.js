@@ -1,0 +1,40 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+const SERVER_PORT = 18081;
+const APP_URL = process.env.ARCBOOK_APP_URL;
+
+// An app that is already running, such as `npm run dev`, uses the dev emulators.
+process.env.ARCBOOK_EMULATORS ??= APP_URL ? 'dev' : 'test';
+
+const webServer = {
+  command: `node test/support/exportDevEntry.js && sirv build/web --single --quiet --host 127.0.0.1 --port ${SERVER_PORT}`,
+  url: `http://127.0.0.1:${SERVER_PORT}`,
+  timeout: 600_000,
+};
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  testMatch: '*.spec.js',
+  reporter: 'list',
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120_000,
+  expect: { timeout: 30_000 },
+  webServer: APP_URL ? undefined : webServer,
+  use: {
+    baseURL: APP_URL ?? webServer.url,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    isMobile: true,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      args: [
+        '--disable-background-networking',
+        '--disable-quic',
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+      ],
+    },
+  },
+});
