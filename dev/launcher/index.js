@@ -15,7 +15,7 @@ await runWithLifecycle(async (lifecycle) => {
   await startBackend(lifecycle, options);
   scheduleStatusJob(lifecycle);
   watchMailedLinks(lifecycle);
-  watchFunctions(lifecycle);
+  watchFunctions();
 
   await startExpo(lifecycle, options);
   printSummary(options);

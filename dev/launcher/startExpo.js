@@ -2,7 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import { execa } from 'execa';
 import { LaunchError } from './LaunchError.js';
 import { OFFLINE_ENVIRONMENT } from './offlineEnvironment.js';
-import { ROOT_DIRECTORY } from './paths.js';
+import { DEV_DIRECTORY } from './paths.js';
 
 export const EXPO_PORT = 8081;
 
@@ -18,8 +18,8 @@ function isExpoReady() {
 /** Starts Expo on the dev entry and resolves when it accepts requests. */
 export async function startExpo(lifecycle, { isLan }) {
   const hostType = isLan ? 'lan' : 'localhost';
-  const expo = execa('expo', ['start', '--host', hostType, '--port', `${EXPO_PORT}`, 'dev'], {
-    cwd: ROOT_DIRECTORY,
+  const expo = execa('expo', ['start', '--host', hostType, '--port', `${EXPO_PORT}`], {
+    cwd: DEV_DIRECTORY,
     env: OFFLINE_ENVIRONMENT,
     preferLocal: true,
     // Without a terminal, Expo leaves Ctrl-C to the launcher and does not clear its output.
