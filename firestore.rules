@@ -77,6 +77,7 @@ service cloud.firestore {
       allow create, update: if isCaller(coachId) && isValidCoach(request.resource.data);
 
       match /editReceipts/{editId} {
+        allow get: if isCaller(coachId);
         allow create: if isCaller(coachId)
           && hasExactKeys(request.resource.data, ['didOverwrite', 'expiresAt'])
           && request.resource.data.didOverwrite == false

@@ -1,5 +1,5 @@
 import { getTargetId } from './ids.js';
-import { formatPercent, sumShots } from './shooting.js';
+import { formatPercent, isSmallSample, sumShots } from './shooting.js';
 
 /** Each event copies the names that its row shows, so the Feed needs no further reads. */
 
@@ -53,5 +53,6 @@ export function formatEventHeadline(event) {
 
 export function formatEventScore({ made, attempted }) {
   if (attempted === 0) return 'No shots taken';
-  return `${made}/${attempted} · ${formatPercent(made, attempted)}%`;
+  const score = `${made}/${attempted} · ${formatPercent(made, attempted)}%`;
+  return isSmallSample({ attempted }) ? `${score} · few shots` : score;
 }

@@ -53,14 +53,13 @@ export function getWorkoutRows(sessions, range) {
     .sort((a, b) => b.attempted - a.attempted);
 }
 
-/** Returns [{assignmentId, sourceId, made, attempted, startedAt}], earliest first. */
+/** Returns [{assignmentId, sourceId, startedAt}], earliest first. */
 export function getAssignmentRows(sessions, range) {
   return groupSessionsWithResults(sessions, range, 'assignmentId')
     .map(({ group, results }) => ({
       assignmentId: group[0].assignmentId,
       sourceId: group[0].sourceId,
       startedAt: Math.min(...results.map((result) => result.recordedAt)),
-      ...sumShots(results),
     }))
     .sort((a, b) => a.startedAt - b.startedAt);
 }

@@ -2,10 +2,10 @@ import { HttpsError, onCall } from 'firebase-functions/https';
 
 /**
  * Returns the error for a request that must not be retried. `message` is shown to the coach.
- * `isRefusal` tells it apart from infrastructure errors that share the same status code.
+ * `details.refusal` tells it apart from infrastructure errors that share the same status code.
  */
 export function createRefusal(code, message) {
-  return new HttpsError(code, message, { isRefusal: true });
+  return new HttpsError(code, message, { refusal: message });
 }
 
 export function parseRequest(schema, data) {

@@ -1,0 +1,1 @@
+export { openSettings as openNotificationSettings } from 'expo-linking';

@@ -1,0 +1,96 @@
+import { createStore } from 'zustand/vanilla';
+import { getQueryKey } from './queries.js';
+
+// A listener outlives its last screen by this long, so going back and forth costs no reads.
+const RELEASE_DELAY_MS = 5 * 60 * 1000;
+
+/**
+ * Shares one listener per query spec. `store` maps each query key to {records} or {error}; the
+ * key is absent until the stored snapshot or the server has answered.
+ *
+ * listen      (spec, onRecords, onError) => unsubscribe
+ * onSnapshot  called with {spec, records, previousRecords, isFromCache}
+ */
+export function createLiveQueries({ listen, snapshotStore, onSnapshot }) {
+  const store = createStore(() => ({}));
+  const subscriptions = new Map();
+
+  const getRecords = (key) => store.getState()[key]?.records;
+
+  /** Looks for a single document among the loaded queries, so a listed item opens offline. */
+  function findLoadedDocument({ collection, id }) {
+    if (!id) return null;
+    const record = [...subscriptions.values()]
+      .filter(({ spec }) => spec.collection === collection)
+      .flatMap(({ key }) => getRecords(key) ?? [])
+      .find((candidate) => candidate.id === id);
+    return record ? [record] : null;
+  }
+
+  function startListener(subscription) {
+    const { key, spec } = subscription;
+    function handleRecords(records, { isFromCache }) {
+      const previousRecords = getRecords(key);
+      // Firestore's memory cache is empty or partial after a restart, so only server data counts.
+      if (!isFromCache && records !== previousRecords) {
+        store.setState({ [key]: { records } });
+        snapshotStore.saveRecords(key, spec.teamId, records);
+      }
+      onSnapshot({ spec, records, previousRecords, isFromCache });
+    }
+    subscription.unsubscribe = listen(spec, handleRecords, (error) =>
+      store.setState({ [key]: { error } }),
+    );
+  }
+
+  async function openSubscription(subscription) {
+    const { key, spec } = subscription;
+    const records = findLoadedDocument(spec) ?? (await snapshotStore.loadRecords(key));
+    if (subscriptions.get(key) !== subscription) return;
+    if (records) store.setState({ [key]: { records } });
+    startListener(subscription);
+  }
+
+  function closeSubscription({ key, unsubscribe, releaseTimer }) {
+    clearTimeout(releaseTimer);
+    unsubscribe?.();
+    subscriptions.delete(key);
+    store.setState({ [key]: undefined });
+  }
+
+  /** Keeps the query live until the returned function is called. */
+  function retainQuery(spec) {
+    const key = getQueryKey(spec);
+    if (!subscriptions.has(key)) {
+      subscriptions.set(key, { key, spec, retainCount: 0 });
+      openSubscription(subscriptions.get(key));
+    }
+    const subscription = subscriptions.get(key);
+    clearTimeout(subscription.releaseTimer);
+    subscription.retainCount += 1;
+
+    return () => {
+      subscription.retainCount -= 1;
+      if (subscription.retainCount > 0 || subscriptions.get(key) !== subscription) return;
+      const delay = store.getState()[key]?.error ? 0 : RELEASE_DELAY_MS;
+      subscription.releaseTimer = setTimeout(() => closeSubscription(subscription), delay);
+    };
+  }
+
+  /** Restarts the listeners that an error ended. */
+  function retryFailedQueries() {
+    for (const subscription of subscriptions.values()) {
+      if (!store.getState()[subscription.key]?.error) continue;
+      store.setState({ [subscription.key]: undefined });
+      startListener(subscription);
+    }
+  }
+
+  function closeQueries(shouldClose) {
+    for (const subscription of subscriptions.values()) {
+      if (shouldClose(subscription.spec)) closeSubscription(subscription);
+    }
+  }
+
+  return { store, retainQuery, retryFailedQueries, closeQueries };
+}
