@@ -12,6 +12,7 @@ const CONTENT_STYLE = { gap: space[4], padding: space[5] };
 /**
  * A modal confirmation. `children` appear beneath `message`, and `error` above the buttons.
  * It cannot be dismissed while `isBusy`, so that a failure is always seen.
+ * Without `onConfirm` it is a notice with one button.
  */
 export function ConfirmDialog({
   isOpen,
@@ -65,13 +66,15 @@ export function ConfirmDialog({
           {children}
           <InlineError message={error} />
           <YStack gap="$2" marginTop="$1">
-            <Button
-              label={confirmLabel}
-              variant={isDestructive ? 'danger' : 'primary'}
-              isBusy={isBusy}
-              isDisabled={isConfirmDisabled}
-              onPress={onConfirm}
-            />
+            {onConfirm ? (
+              <Button
+                label={confirmLabel}
+                variant={isDestructive ? 'danger' : 'primary'}
+                isBusy={isBusy}
+                isDisabled={isConfirmDisabled}
+                onPress={onConfirm}
+              />
+            ) : null}
             <Button
               label={cancelLabel}
               variant="secondary"

@@ -4,17 +4,19 @@ import { colors } from '../theme/tokens.js';
 import { Card } from './Card.js';
 import { CardTitle, Detail } from './Text.js';
 
-const CHEVRON = (
-  <YStack aria-hidden marginHorizontal={-6}>
-    <ChevronRight color={colors.textSecondary} size={18} />
-  </YStack>
-);
-
 /**
- * A card row with optional `left` and `right` elements. With `onPress` it shows a chevron, and
+ * A card row with optional `left` and `right` elements. With `onPress` it shows `actionIcon`, and
  * `left` and `right` must contain no control. Other props, such as `label`, go to Card.
  */
-export function ListRow({ title, subtitle, left, right, onPress, ...props }) {
+export function ListRow({
+  title,
+  subtitle,
+  left,
+  right,
+  actionIcon: ActionIcon = ChevronRight,
+  onPress,
+  ...props
+}) {
   return (
     <Card
       onPress={onPress}
@@ -37,7 +39,11 @@ export function ListRow({ title, subtitle, left, right, onPress, ...props }) {
         ) : null}
       </YStack>
       {right}
-      {onPress ? CHEVRON : null}
+      {onPress ? (
+        <YStack aria-hidden marginHorizontal={-6}>
+          <ActionIcon color={colors.textSecondary} size={18} />
+        </YStack>
+      ) : null}
     </Card>
   );
 }

@@ -9,8 +9,7 @@ import { ScreenNoticeContext } from './ScreenNoticeContext.js';
 /** Distance kept beneath the caret, so that the focused field and its error stay visible. */
 const CARET_OFFSET = 56;
 
-/** The `contentContainerStyle` for a list inside a Screen with `isScrollable={false}`. */
-export const screenContentStyle = {
+const screenContentStyle = {
   flexGrow: 1,
   gap: space[4],
   paddingHorizontal: space[4],
@@ -18,12 +17,22 @@ export const screenContentStyle = {
   paddingBottom: space[6],
 };
 
+/** The `contentContainerStyle` for a list inside a Screen with `isScrollable={false}`. */
+export const listContentStyle = { ...screenContentStyle, gap: space[2] };
+
 /**
  * The layout of a screen: `header`, the ScreenNoticeContext element, content and a pinned `footer`.
- * With `isScrollable={false}` the content has no padding: the child applies `screenContentStyle`.
+ * With `isScrollable={false}` the content has no padding: the child applies `listContentStyle`.
  * With `hasTabBar` and no `header`, the navigator supplies the Backdrop and the top inset.
  */
-export function Screen({ header, children, footer, isScrollable = true, hasTabBar = false }) {
+export function Screen({
+  header,
+  children,
+  footer,
+  scrollRef,
+  isScrollable = true,
+  hasTabBar = false,
+}) {
   const notice = useContext(ScreenNoticeContext);
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -40,6 +49,7 @@ export function Screen({ header, children, footer, isScrollable = true, hasTabBa
       {notice}
       {isScrollable ? (
         <KeyboardAwareScrollView
+          ref={scrollRef}
           bottomOffset={CARET_OFFSET + (footer ? footerHeight - bottomInset : 0)}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={screenContentStyle}
