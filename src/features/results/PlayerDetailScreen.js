@@ -1,0 +1,90 @@
+import Funnel from 'lucide-react-native/icons/funnel';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
+import { Banner } from '../../components/Banner.js';
+import { IconButton } from '../../components/IconButton.js';
+import { QueryFallback } from '../../components/QueryFallback.js';
+import { QueryFallbackScreen } from '../../components/QueryFallbackScreen.js';
+import { StackScreen } from '../../components/StackScreen.js';
+import { joinDetails } from '../../lib/formatText.js';
+import { POSITION_LABELS } from '../../lib/labels.js';
+import { useLibrary } from '../library/services.js';
+import { useRosterEntry } from '../roster/services.js';
+import { TrendCard } from './chart/TrendCard.js';
+import { HeadlineFigures } from './components/HeadlineFigures.js';
+import { ShotTypeSection } from './components/ShotTypeSection.js';
+import { TimeFrameSelector } from './components/TimeFrameSelector.js';
+import { WorkoutSection } from './components/WorkoutSection.js';
+import { ZoneSection } from './components/ZoneSection.js';
+import { usePlayerReport } from './usePlayerReport.js';
+import { useTimeFrame } from './useTimeFrame.js';
+
+function describePlayer({ jersey, position, removedAt }) {
+  return joinDetails(
+    jersey !== null && `#${jersey}`,
+    POSITION_LABELS[position],
+    removedAt !== null && 'Former player',
+  );
+}
+
+export function PlayerDetailScreen({ navigation, route }) {
+  const { playerId, workout: sourceId } = route.params;
+  const { status: rosterStatus, rosterEntry } = useRosterEntry(playerId);
+  const { getItemName } = useLibrary();
+  const { frame, range, setFrame } = useTimeFrame();
+  const report = usePlayerReport({ playerId, range, sourceId });
+  const [metric, setMetric] = useState('fg');
+
+  if (!rosterEntry) return <QueryFallbackScreen title="Player" status={rosterStatus} />;
+
+  const setSourceId = (workout) => navigation.setParams({ workout });
+  const editButton = (
+    <IconButton
+      icon={Pencil}
+      label="Edit player"
+      onPress={() => navigation.navigate('EditPlayer', { playerId })}
+    />
+  );
+  const filterBanner = sourceId ? (
+    <Banner
+      icon={Funnel}
+      title={`Only ${getItemName(sourceId)}`}
+      actionLabel="Clear filter"
+      onAction={() => setSourceId(undefined)}
+      marginHorizontal="$4"
+      marginBottom="$2"
+    />
+  ) : null;
+
+  return (
+    <StackScreen
+      title={rosterEntry.displayName}
+      subtitle={describePlayer(rosterEntry)}
+      right={rosterEntry.removedAt === null ? editButton : null}
+      pinned={filterBanner}
+    >
+      <TimeFrameSelector frame={frame} range={range} onChange={setFrame} />
+      {report.status === 'ready' ? (
+        <>
+          <HeadlineFigures
+            line={report.line}
+            previousLine={report.previousLine}
+            range={range}
+            metric={metric}
+            onSelect={setMetric}
+          />
+          <TrendCard report={report} range={range} metric={metric} playerId={playerId} />
+          <ZoneSection zones={report.zones} teamZones={report.teamZones} />
+          <ShotTypeSection shotTypes={report.shotTypes} />
+          <WorkoutSection
+            rows={report.workoutRows}
+            selectedSourceId={sourceId}
+            onSelect={setSourceId}
+          />
+        </>
+      ) : (
+        <QueryFallback status={report.status} />
+      )}
+    </StackScreen>
+  );
+}

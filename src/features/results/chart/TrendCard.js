@@ -1,0 +1,107 @@
+import { getPercent } from 'arcbook-functions/domain/shooting.js';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import { useMemo, useState } from 'react';
+import { Path, Svg } from 'react-native-svg';
+import { XStack, YStack } from 'tamagui';
+import { Card } from '../../../components/Card.js';
+import { EmptyState } from '../../../components/EmptyState.js';
+import { Note } from '../../../components/Note.js';
+import { SectionHeading } from '../../../components/Text.js';
+import { formatDay, formatDayRange } from '../../../lib/formatDates.js';
+import { describeTally, formatCount } from '../../../lib/formatText.js';
+import { METRIC_LABELS } from '../../../lib/labels.js';
+import { colors } from '../../../theme/tokens.js';
+import { getChartPoints } from './chartLayout.js';
+import { AVERAGE_LINE_STYLE } from './ChartSeries.js';
+import { DayReadout } from './DayReadout.js';
+import { DayResults } from './DayResults.js';
+import { TrendChart } from './TrendChart.js';
+
+const SHOT_NAMES = { fg: 'field goals', two: 'twos', three: 'threes', ft: 'free throws' };
+
+function describeChart(title, points, average) {
+  const pointsByPercent = [...points].sort((a, b) => a.percent - b.percent);
+  const describePoint = (point) => `${point.percent.toFixed(1)} on ${formatDay(point.day)}`;
+  return [
+    `${title}, ${formatCount(points.length, 'day')} with shots.`,
+    `Average ${describeTally(average)}.`,
+    `Highest ${describePoint(pointsByPercent.at(-1))}.`,
+    `Lowest ${describePoint(pointsByPercent[0])}.`,
+    `Latest ${describePoint(points.at(-1))}.`,
+  ].join(' ');
+}
+
+function LegendItem({ label, children }) {
+  return (
+    <XStack alignItems="center" gap="$1.5">
+      <Svg aria-hidden width={12} height={10}>
+        {children}
+      </Svg>
+      <Note>{label}</Note>
+    </XStack>
+  );
+}
+
+/** The chart of `metric` by day, with the selected day's figures and results beneath it. */
+export function TrendCard({ report, range, metric, playerId }) {
+  const points = useMemo(() => getChartPoints(report.days, metric), [report.days, metric]);
+  const [requestedDay, setRequestedDay] = useState(null);
+
+  if (points.length === 0) {
+    const message = range.firstDay
+      ? `None were taken ${formatDayRange(range)}. Try a longer time frame.`
+      : 'Results show here as soon as a drill is done.';
+    return (
+      <Card paddingVertical={0}>
+        <EmptyState
+          icon={ChartLine}
+          title={`No ${SHOT_NAMES[metric]} to chart`}
+          message={message}
+        />
+      </Card>
+    );
+  }
+
+  const title = `${METRIC_LABELS[metric]} by day`;
+  const average = report.line[metric];
+  const averagePercent = getPercent(average.made, average.attempted);
+  const requestedIndex = points.findIndex((point) => point.day === requestedDay);
+  const selectedIndex = requestedIndex === -1 ? points.length - 1 : requestedIndex;
+  const chartedDays = range.firstDay
+    ? range
+    : { firstDay: points[0].day, lastDay: points.at(-1).day };
+
+  return (
+    <Card paddingHorizontal="$3" paddingBottom="$3">
+      <XStack flexWrap="wrap" justifyContent="space-between" gap="$2" paddingHorizontal="$1">
+        <YStack flex={1}>
+          <SectionHeading>{title}</SectionHeading>
+          <Note>{formatDayRange(chartedDays)}</Note>
+        </YStack>
+        <YStack gap="$0.5" paddingTop="$0.5">
+          <LegendItem label={`Average ${averagePercent.toFixed(1)}`}>
+            <Path d="M0,5H12" {...AVERAGE_LINE_STYLE} />
+          </LegendItem>
+          <LegendItem label="Attempts">
+            <Path d="M3,10V4M9,10V0" stroke={colors.blue} strokeWidth={4} />
+          </LegendItem>
+        </YStack>
+      </XStack>
+      <TrendChart
+        points={points}
+        range={range}
+        averagePercent={averagePercent}
+        selectedIndex={selectedIndex}
+        onSelectDay={setRequestedDay}
+        description={describeChart(title, points, average)}
+      />
+      <DayReadout
+        points={points}
+        selectedIndex={selectedIndex}
+        metric={metric}
+        onSelectDay={setRequestedDay}
+      />
+      <DayResults day={points[selectedIndex].day} sessions={report.sessions} playerId={playerId} />
+    </Card>
+  );
+}

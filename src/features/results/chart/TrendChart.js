@@ -1,0 +1,87 @@
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Circle, G, Path, Svg } from 'react-native-svg';
+import { colors } from '../../../theme/tokens.js';
+import { ChartAxes } from './ChartAxes.js';
+import { findNearestPoint, FRAME, getChartLayout } from './chartLayout.js';
+import { ChartSeries, getBarPath } from './ChartSeries.js';
+
+const DRAG_THRESHOLD = 6;
+
+/** Calls `onPoint(event)` on tap, hover and sideways drag; a vertical drag still scrolls. */
+function createPointingGesture(onPoint) {
+  const drag = Gesture.Pan()
+    .withTestId('chart-drag')
+    .runOnJS(true)
+    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .failOffsetY([-2 * DRAG_THRESHOLD, 2 * DRAG_THRESHOLD])
+    .onUpdate(onPoint);
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(2 * DRAG_THRESHOLD)
+    .onEnd(onPoint);
+  const hold = Gesture.LongPress().runOnJS(true).minDuration(150).onStart(onPoint);
+  const hover = Gesture.Hover().runOnJS(true).onBegin(onPoint).onUpdate(onPoint);
+  return Gesture.Simultaneous(drag, tap, hold, hover);
+}
+
+function SelectionMarker({ point, barWidth }) {
+  return (
+    <G>
+      <Path d={`M${point.x},${FRAME.plotTop}V${FRAME.barsBottom}`} stroke={colors.cyanBorder} />
+      <Path d={getBarPath(point)} stroke={colors.textOnBlueFill} strokeWidth={barWidth} />
+      <Circle
+        cx={point.x}
+        cy={point.y}
+        r={5}
+        fill={colors.cyan}
+        stroke={colors.text}
+        strokeWidth={2}
+      />
+    </G>
+  );
+}
+
+/** Draws one or more `points`. `description` is the text alternative. */
+export function TrendChart({
+  points,
+  range,
+  averagePercent,
+  selectedIndex,
+  onSelectDay,
+  description,
+}) {
+  const [width, setWidth] = useState(0);
+  const layout = useMemo(
+    () => (width > 0 ? getChartLayout({ points, range, averagePercent, width }) : null),
+    [points, range, averagePercent, width],
+  );
+  const gesture = useMemo(
+    () =>
+      createPointingGesture(
+        ({ x }) => layout && onSelectDay(findNearestPoint(layout.points, x).day),
+      ),
+    [layout, onSelectDay],
+  );
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        accessible
+        role="img"
+        aria-label={description}
+        style={{ height: FRAME.height }}
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      >
+        {layout ? (
+          <Svg width={width} height={FRAME.height}>
+            <ChartAxes layout={layout} />
+            <ChartSeries layout={layout} />
+            <SelectionMarker point={layout.points[selectedIndex]} barWidth={layout.barWidth} />
+          </Svg>
+        ) : null}
+      </View>
+    </GestureDetector>
+  );
+}

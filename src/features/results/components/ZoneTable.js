@@ -1,0 +1,69 @@
+import { ZONES } from 'arcbook-functions/domain/enums.js';
+import { XStack, YStack } from 'tamagui';
+import { Note } from '../../../components/Note.js';
+import { formatMarkedPercent, formatTally } from '../../../lib/formatText.js';
+import { ZONE_LABELS } from '../../../lib/labels.js';
+import { colors } from '../../../theme/tokens.js';
+import { TableCell } from './TableCell.js';
+
+const FLEX = { zone: 10, tally: 11, percent: 7, team: 9 };
+const HEADINGS = { zone: 'Zone', tally: 'Made/att', percent: '%', team: 'Team %' };
+
+function ZoneRow({ label, tally, teamTally, isTotal = false }) {
+  return (
+    <XStack
+      role="row"
+      alignItems="center"
+      minHeight={46}
+      paddingVertical="$1"
+      borderTopWidth={1}
+      borderColor={isTotal ? '$cyanBorder' : '$divider'}
+    >
+      <TableCell role="rowheader" flex={FLEX.zone} textAlign="left" value={label} />
+      <TableCell role="cell" flex={FLEX.tally} value={formatTally(tally)} />
+      <TableCell
+        role="cell"
+        flex={FLEX.percent}
+        color={tally.attempted > 0 ? colors.cyan : colors.textSecondary}
+        value={formatMarkedPercent(tally)}
+      />
+      <TableCell
+        role="cell"
+        flex={FLEX.team}
+        color={colors.textSecondary}
+        value={teamTally ? formatMarkedPercent(teamTally) : '…'}
+        detail={teamTally && formatTally(teamTally)}
+      />
+    </XStack>
+  );
+}
+
+/** `teamZones` is null until the team's figures have loaded. */
+export function ZoneTable({ zones, teamZones }) {
+  return (
+    <YStack role="table" aria-label="Shooting by zone">
+      <XStack role="row" paddingVertical="$2">
+        {Object.entries(HEADINGS).map(([column, heading]) => (
+          <Note
+            key={column}
+            role="columnheader"
+            flex={FLEX[column]}
+            weight="semibold"
+            textAlign={column === 'zone' ? 'left' : 'right'}
+          >
+            {heading}
+          </Note>
+        ))}
+      </XStack>
+      {ZONES.map((zone) => (
+        <ZoneRow
+          key={zone}
+          label={ZONE_LABELS[zone]}
+          tally={zones[zone]}
+          teamTally={teamZones?.[zone]}
+        />
+      ))}
+      <ZoneRow isTotal label="Total" tally={zones.total} teamTally={teamZones?.total} />
+    </YStack>
+  );
+}

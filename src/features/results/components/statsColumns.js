@@ -1,0 +1,41 @@
+import { formatPercent } from 'arcbook-functions/domain/shooting.js';
+import { describeTally, formatMarkedPercent, formatTally } from '../../../lib/formatText.js';
+import { METRIC_LABELS } from '../../../lib/labels.js';
+
+function createPercentColumn(key) {
+  return {
+    key,
+    heading: METRIC_LABELS[key],
+    name: METRIC_LABELS[key],
+    flex: 11,
+    getCell: (tally) => ({ value: formatMarkedPercent(tally), detail: formatTally(tally) }),
+    describe: describeTally,
+  };
+}
+
+/** The numeric columns of Team Stats. `key` names a tally of getTeamStats; `name` is spoken. */
+export const STATS_COLUMNS = [
+  ...['fg', 'two', 'three'].map(createPercentColumn),
+  {
+    key: 'shots',
+    heading: 'Att',
+    name: 'attempts',
+    flex: 9,
+    getCell: ({ attempted }) => ({ value: String(attempted) }),
+    describe: ({ attempted }) => String(attempted),
+  },
+  {
+    key: 'completion',
+    heading: 'Done%',
+    name: 'completion rate',
+    flex: 10,
+    getCell: (tally) => ({
+      value: formatPercent(tally.made, tally.attempted),
+      detail: formatTally(tally),
+    }),
+    describe: ({ made, attempted }) =>
+      attempted === 0
+        ? 'nothing due'
+        : `${formatPercent(made, attempted)} percent, ${made} of ${attempted}`,
+  },
+];

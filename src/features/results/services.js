@@ -1,0 +1,76 @@
+import { unpackLedger } from 'arcbook-functions/domain/ledger.js';
+import { getTeamStats } from 'arcbook-functions/domain/teamStats.js';
+import { selectMonthsInRange } from 'arcbook-functions/domain/timeFrames.js';
+import { useMemo } from 'react';
+import { useServerRecords } from '../../hooks/useLiveRecords.js';
+import { useTeam } from '../../hooks/useTeam.js';
+
+// A new result replaces one ledger record, so only that one is unpacked again.
+const sessionsByLedger = new WeakMap();
+
+export function getSessions(ledgers) {
+  return ledgers.flatMap((ledger) => {
+    if (!sessionsByLedger.has(ledger)) sessionsByLedger.set(ledger, unpackLedger(ledger));
+    return sessionsByLedger.get(ledger);
+  });
+}
+
+/** One query per month, so that frames share listeners and stored snapshots. */
+export function getTeamLedgerSpecs(team, range) {
+  return selectMonthsInRange(team.ledgerMonths, range).map((month) => ({
+    collection: 'ledgers',
+    teamId: team.id,
+    equals: { month },
+  }));
+}
+
+export function getPlayerLedgerSpec(teamId, playerId) {
+  return { collection: 'ledgers', teamId, equals: { playerId } };
+}
+
+export function useTeamLedgers(range) {
+  return useServerRecords(getTeamLedgerSpecs(useTeam().team, range));
+}
+
+/** Returns {status, rows, total}; see getTeamStats. The figures are valid only when 'ready'. */
+export function useTeamStats(rosterEntries, range) {
+  const { status, records } = useTeamLedgers(range);
+  const stats = useMemo(
+    () => getTeamStats(rosterEntries, getSessions(records), range),
+    [rosterEntries, records, range],
+  );
+  return { status, ...stats };
+}
+
+/**
+ * Returns {status, sessions, hasFullHistory, teamSessions}.
+ *
+ * The player's own ledgers cover the season, and the team's cover `range`. Either source is enough
+ * for the frame's figures, so a player opens at once from Roster or Team Stats, offline too.
+ * `teamSessions` is null until the team's ledgers have loaded.
+ */
+export function usePlayerSessions(playerId, range) {
+  const { teamId } = useTeam();
+  const playerLedgers = useServerRecords([getPlayerLedgerSpec(teamId, playerId)]);
+  const teamLedgers = useTeamLedgers(range);
+  const hasTeamLedgers = teamLedgers.status === 'ready';
+
+  const sessions = useMemo(() => {
+    // Of two copies of a ledger the team's wins, since its listener is open more often.
+    const ledgers = [...playerLedgers.records, ...teamLedgers.records].filter(
+      (ledger) => ledger.playerId === playerId,
+    );
+    return getSessions([...new Map(ledgers.map((ledger) => [ledger.id, ledger])).values()]);
+  }, [playerId, playerLedgers.records, teamLedgers.records]);
+  const teamSessions = useMemo(
+    () => (hasTeamLedgers ? getSessions(teamLedgers.records) : null),
+    [hasTeamLedgers, teamLedgers.records],
+  );
+
+  return {
+    status: hasTeamLedgers ? 'ready' : playerLedgers.status,
+    sessions,
+    hasFullHistory: playerLedgers.status === 'ready',
+    teamSessions,
+  };
+}
