@@ -1,0 +1,50 @@
+import { LIMITS } from 'arcbook-functions/domain/limits.js';
+import { useState } from 'react';
+import { useLiveRecords } from '../../hooks/useLiveRecords.js';
+import { useSession } from '../../hooks/useSession.js';
+import { useTeam } from '../../hooks/useTeam.js';
+
+const PAGE_SIZE = 25;
+
+function getFeedSpec(teamId, count) {
+  return { collection: 'feedEvents', teamId, newest: { field: 'createdAt', count } };
+}
+
+export function isUnread(event, coachId) {
+  return !event.readBy.includes(coachId);
+}
+
+export function useHasUnreadEvents() {
+  const { account } = useSession();
+  const { records } = useLiveRecords(getFeedSpec(useTeam().teamId, PAGE_SIZE));
+  return records.some((event) => isUnread(event, account.id));
+}
+
+/**
+ * Returns {status, events, loadMore, refresh}, newest event first. One live query covers all
+ * loaded pages, since separate pages would leave gaps as events arrive. Each page doubles its
+ * size, which keeps the total reads within twice the events shown.
+ */
+export function useFeed() {
+  const { sync } = useSession();
+  const { teamId } = useTeam();
+  const [count, setCount] = useState(PAGE_SIZE);
+  const requested = useLiveRecords(getFeedSpec(teamId, count));
+  const previous = useLiveRecords(getFeedSpec(teamId, Math.max(PAGE_SIZE, count / 2)));
+
+  return {
+    status: requested.status,
+    events: requested.status === 'ready' ? requested.records : previous.records,
+    loadMore() {
+      if (requested.records.length === count) setCount(count * 2);
+    },
+    refresh: () => sync.refreshQuery(getFeedSpec(teamId, count)),
+  };
+}
+
+export async function markEventsRead(sync, teamId, events) {
+  for (let start = 0; start < events.length; start += LIMITS.feedEventsPerEdit) {
+    const eventIds = events.slice(start, start + LIMITS.feedEventsPerEdit).map((event) => event.id);
+    await sync.submitEdit({ type: 'markFeedRead', teamId, payload: { eventIds } });
+  }
+}
