@@ -51,7 +51,7 @@ export default {
     createPhoneProject('android'),
     createNodeProject(
       'emulator',
-      ['rules', 'functions', 'sync'],
+      ['rules', 'functions', 'sync', 'dev'],
       ['<rootDir>/test/support/setUpEmulatorTests.js'],
     ),
     createNodeProject('bundles', ['bundles']),
