@@ -13,3 +13,8 @@ export const ASSISTANT_COACH = {
   password: TEST_PASSWORD,
   displayName: 'Luis Ortega',
 };
+
+/** Returns the login of a player account, which only the player stand-in uses. */
+export function getPlayerLogin(playerCode) {
+  return { email: `player-${playerCode.toLowerCase()}@arcbook.test`, password: TEST_PASSWORD };
+}
