@@ -10,7 +10,8 @@ export function ScreenHeader({ title, subtitle, onBack, right }) {
       alignItems="center"
       gap="$1"
       minHeight={64}
-      paddingVertical="$2"
+      paddingTop="$3"
+      paddingBottom="$2"
       paddingLeft={onBack ? '$1' : '$4'}
       paddingRight={right ? '$2' : '$4'}
     >

@@ -1,6 +1,6 @@
 import Funnel from 'lucide-react-native/icons/funnel';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Banner } from '../../components/Banner.js';
 import { IconButton } from '../../components/IconButton.js';
 import { QueryFallback } from '../../components/QueryFallback.js';
@@ -34,10 +34,15 @@ export function PlayerDetailScreen({ navigation, route }) {
   const { frame, range, setFrame } = useTimeFrame();
   const report = usePlayerReport({ playerId, range, sourceId });
   const [metric, setMetric] = useState('fg');
+  const scrollRef = useRef(null);
 
   if (!rosterEntry) return <QueryFallbackScreen title="Player" status={rosterStatus} />;
 
-  const setSourceId = (workout) => navigation.setParams({ workout });
+  function setSourceId(workout) {
+    navigation.setParams({ workout });
+    scrollRef.current.scrollTo({ y: 0 });
+  }
+
   const editButton = (
     <IconButton
       icon={Pencil}
@@ -62,6 +67,7 @@ export function PlayerDetailScreen({ navigation, route }) {
       subtitle={describePlayer(rosterEntry)}
       right={rosterEntry.removedAt === null ? editButton : null}
       pinned={filterBanner}
+      scrollRef={scrollRef}
     >
       <TimeFrameSelector frame={frame} range={range} onChange={setFrame} />
       {report.status === 'ready' ? (

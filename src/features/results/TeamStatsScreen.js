@@ -56,7 +56,12 @@ export function TeamStatsScreen({ navigation }) {
   function renderRow({ item: row }) {
     if (row === total) {
       return (
-        <StatsRow title="Team" detail={hasFormerShots ? 'with former players' : null} row={row} />
+        <StatsRow
+          title="Team"
+          detail={hasFormerShots ? 'with former players' : null}
+          row={row}
+          sortedColumn={sort.column}
+        />
       );
     }
     const { displayName, jersey } = row.rosterEntry;
@@ -71,6 +76,7 @@ export function TeamStatsScreen({ navigation }) {
           title={displayName}
           detail={jersey === null ? null : `#${jersey}`}
           row={row}
+          sortedColumn={sort.column}
           onOpen={openPlayer}
         />
       </>

@@ -2,7 +2,7 @@ import { isSmallSample } from 'arcbook-functions/domain/shooting.js';
 import { memo, useId } from 'react';
 import { Circle, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 import { colors } from '../../../theme/tokens.js';
-import { FRAME } from './chartLayout.js';
+import { CHART_BOUNDS } from './chartLayout.js';
 
 export const AVERAGE_LINE_STYLE = {
   stroke: colors.text,
@@ -11,7 +11,7 @@ export const AVERAGE_LINE_STYLE = {
 };
 
 export function getBarPath({ x, barTop }) {
-  return `M${x},${FRAME.barsBottom}V${barTop}`;
+  return `M${x},${CHART_BOUNDS.barsBottom}V${barTop}`;
 }
 
 /** The attempt bars, the average and the percentage line. A hollow dot is a day with few shots. */
@@ -29,7 +29,7 @@ export const ChartSeries = memo(function ChartSeries({ layout }) {
       </Defs>
       <Path d={points.map(getBarPath).join('')} stroke={colors.blue} strokeWidth={barWidth} />
       <Path d={areaPath} fill={`url(#${gradientId})`} />
-      <Path d={`M${FRAME.left},${averageY}H${width}`} {...AVERAGE_LINE_STYLE} />
+      <Path d={`M${CHART_BOUNDS.left},${averageY}H${width}`} {...AVERAGE_LINE_STYLE} />
       <Path
         d={linePath}
         fill="none"

@@ -31,13 +31,13 @@ function describeChart(title, points, average) {
   ].join(' ');
 }
 
-function LegendItem({ label, children }) {
+function AverageLegend({ averagePercent }) {
   return (
     <XStack alignItems="center" gap="$1.5">
-      <Svg aria-hidden width={12} height={10}>
-        {children}
+      <Svg aria-hidden width={20} height={2}>
+        <Path d="M0,1H20" {...AVERAGE_LINE_STYLE} />
       </Svg>
-      <Note>{label}</Note>
+      <Note>{`Average ${averagePercent.toFixed(1)}`}</Note>
     </XStack>
   );
 }
@@ -73,20 +73,13 @@ export function TrendCard({ report, range, metric, playerId }) {
 
   return (
     <Card paddingHorizontal="$3" paddingBottom="$3">
-      <XStack flexWrap="wrap" justifyContent="space-between" gap="$2" paddingHorizontal="$1">
-        <YStack flex={1}>
+      <YStack paddingHorizontal="$1">
+        <XStack flexWrap="wrap" justifyContent="space-between" columnGap="$2">
           <SectionHeading>{title}</SectionHeading>
-          <Note>{formatDayRange(chartedDays)}</Note>
-        </YStack>
-        <YStack gap="$0.5" paddingTop="$0.5">
-          <LegendItem label={`Average ${averagePercent.toFixed(1)}`}>
-            <Path d="M0,5H12" {...AVERAGE_LINE_STYLE} />
-          </LegendItem>
-          <LegendItem label="Attempts">
-            <Path d="M3,10V4M9,10V0" stroke={colors.blue} strokeWidth={4} />
-          </LegendItem>
-        </YStack>
-      </XStack>
+          <AverageLegend averagePercent={averagePercent} />
+        </XStack>
+        <Note>{formatDayRange(chartedDays)}</Note>
+      </YStack>
       <TrendChart
         points={points}
         range={range}

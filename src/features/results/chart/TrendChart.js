@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Circle, G, Path, Svg } from 'react-native-svg';
 import { colors } from '../../../theme/tokens.js';
 import { ChartAxes } from './ChartAxes.js';
-import { findNearestPoint, FRAME, getChartLayout } from './chartLayout.js';
+import { findNearestPoint, CHART_BOUNDS, getChartLayout } from './chartLayout.js';
 import { ChartSeries, getBarPath } from './ChartSeries.js';
 
 const DRAG_THRESHOLD = 6;
@@ -29,7 +29,10 @@ function createPointingGesture(onPoint) {
 function SelectionMarker({ point, barWidth }) {
   return (
     <G>
-      <Path d={`M${point.x},${FRAME.plotTop}V${FRAME.barsBottom}`} stroke={colors.cyanBorder} />
+      <Path
+        d={`M${point.x},${CHART_BOUNDS.plotTop}V${CHART_BOUNDS.barsBottom}`}
+        stroke={colors.cyanBorder}
+      />
       <Path d={getBarPath(point)} stroke={colors.textOnBlueFill} strokeWidth={barWidth} />
       <Circle
         cx={point.x}
@@ -71,11 +74,11 @@ export function TrendChart({
         accessible
         role="img"
         aria-label={description}
-        style={{ height: FRAME.height }}
+        style={{ height: CHART_BOUNDS.height }}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       >
         {layout ? (
-          <Svg width={width} height={FRAME.height}>
+          <Svg width={width} height={CHART_BOUNDS.height}>
             <ChartAxes layout={layout} />
             <ChartSeries layout={layout} />
             <SelectionMarker point={layout.points[selectedIndex]} barWidth={layout.barWidth} />

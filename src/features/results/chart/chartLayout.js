@@ -4,16 +4,17 @@ import { scaleLinear, scaleUtc } from 'd3-scale';
 import { area, line } from 'd3-shape';
 
 /** Pixel positions: the percentage plot, the attempt bars beneath it, then the date labels. */
-export const FRAME = {
+export const CHART_BOUNDS = {
   left: 36,
   plotTop: 10,
   plotBottom: 150,
-  barsTop: 174,
-  barsBottom: 206,
-  height: 228,
+  barsTop: 184,
+  barsBottom: 214,
+  height: 236,
 };
 
-const PERCENT_PADDING = 5;
+const PERCENT_PADDING = 2;
+const MIN_PERCENT_SPAN = 20;
 const MIN_DATE_LABEL_SPACING = 56;
 const DATE_LABEL_HALF_WIDTH = 19;
 const MAX_BAR_WIDTH = 18;
@@ -27,16 +28,19 @@ export function getChartPoints(days, metric) {
     .map((point) => ({ ...point, percent: getPercent(point.made, point.attempted) }));
 }
 
+/** Fits the points, but spans enough that a difference of a point or two looks small. */
 function createPercentScale(points) {
   const percents = points.map((point) => point.percent);
-  const lowest = Math.max(0, Math.min(...percents) - PERCENT_PADDING);
-  const highest = Math.min(100, Math.max(...percents) + PERCENT_PADDING);
-  return scaleLinear([lowest, highest], [FRAME.plotBottom, FRAME.plotTop]).nice(4);
+  const lowest = Math.min(...percents);
+  const highest = Math.max(...percents);
+  const padding = Math.max(PERCENT_PADDING, (MIN_PERCENT_SPAN - (highest - lowest)) / 2);
+  const domain = [Math.max(0, lowest - padding), Math.min(100, highest + padding)];
+  return scaleLinear(domain, [CHART_BOUNDS.plotBottom, CHART_BOUNDS.plotTop]).nice(4);
 }
 
 /** Keeps whole days, far enough apart that their labels neither overlap nor leave the chart. */
 function getDateTicks(dateScale, width) {
-  const tickCount = Math.floor((width - FRAME.left) / MIN_DATE_LABEL_SPACING);
+  const tickCount = Math.floor((width - CHART_BOUNDS.left) / MIN_DATE_LABEL_SPACING);
   const candidates = dateScale
     .ticks(tickCount)
     .filter((date) => date.getTime() % DAY_MS === 0)
@@ -54,10 +58,13 @@ function getDateTicks(dateScale, width) {
 export function getChartLayout({ points, range, averagePercent, width }) {
   const start = Date.parse(range.firstDay ?? points[0].day) - DAY_MS / 2;
   const end = Date.parse(range.lastDay ?? points.at(-1).day) + DAY_MS / 2;
-  const dateScale = scaleUtc([start, end], [FRAME.left + 4, width - 6]);
+  const dateScale = scaleUtc([start, end], [CHART_BOUNDS.left + 4, width - 6]);
   const percentScale = createPercentScale(points);
   const maxAttempts = Math.max(...points.map((point) => point.attempted));
-  const attemptScale = scaleLinear([0, maxAttempts], [FRAME.barsBottom - 1, FRAME.barsTop]);
+  const attemptScale = scaleLinear(
+    [0, maxAttempts],
+    [CHART_BOUNDS.barsBottom - 1, CHART_BOUNDS.barsTop],
+  );
 
   const positionedPoints = points.map((point) => ({
     ...point,
@@ -72,9 +79,9 @@ export function getChartLayout({ points, range, averagePercent, width }) {
     width,
     points: positionedPoints,
     linePath: line()(coordinates),
-    areaPath: area().y0(FRAME.plotBottom)(coordinates),
+    areaPath: area().y0(CHART_BOUNDS.plotBottom)(coordinates),
     barWidth: Math.min(MAX_BAR_WIDTH, Math.max(1, dayWidth * 0.6)),
-    hasDots: (width - FRAME.left) / points.length >= MIN_DOT_SPACING,
+    hasDots: (width - CHART_BOUNDS.left) / points.length >= MIN_DOT_SPACING,
     averageY: percentScale(averagePercent),
     percentTicks: percentScale.ticks(4).map((percent) => ({ percent, y: percentScale(percent) })),
     dateTicks: getDateTicks(dateScale, width),

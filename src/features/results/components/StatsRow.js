@@ -3,11 +3,12 @@ import { XStack } from 'tamagui';
 import { Card } from '../../../components/Card.js';
 import { Note } from '../../../components/Note.js';
 import { Body } from '../../../components/Text.js';
+import { colors } from '../../../theme/tokens.js';
 import { STATS_COLUMNS } from './statsColumns.js';
 import { TableCell } from './TableCell.js';
 
 /** A name above its five figures, so that every column fits a phone. `onOpen` receives `row`. */
-export const StatsRow = memo(function StatsRow({ title, detail, row, onOpen }) {
+export const StatsRow = memo(function StatsRow({ title, detail, row, sortedColumn, onOpen }) {
   const spokenFigures = STATS_COLUMNS.map(
     ({ key, name, describe }) => `${name} ${describe(row[key])}`,
   );
@@ -26,14 +27,20 @@ export const StatsRow = memo(function StatsRow({ title, detail, row, onOpen }) {
       borderRadius="$control"
     >
       <XStack alignItems="baseline" gap="$2" paddingRight="$3">
-        <Body isProportional weight="semibold" tone="accent" flexShrink={1}>
+        <Body isProportional weight="semibold" flexShrink={1}>
           {title}
         </Body>
         {detail ? <Note>{detail}</Note> : null}
       </XStack>
       <XStack>
         {STATS_COLUMNS.map(({ key, flex, getCell }) => (
-          <TableCell key={key} flex={flex} textAlign="left" {...getCell(row[key])} />
+          <TableCell
+            key={key}
+            flex={flex}
+            textAlign="left"
+            color={key === sortedColumn ? colors.cyan : colors.text}
+            {...getCell(row[key])}
+          />
         ))}
       </XStack>
     </Card>

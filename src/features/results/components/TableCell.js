@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { fontFamilies } from '../../../theme/fonts.js';
 import { colors } from '../../../theme/tokens.js';
@@ -26,7 +27,14 @@ function allowBreak(detail) {
 }
 
 /** A `value` above an optional `detail`. Tables render hundreds, so it uses plain React Native. */
-export function TableCell({ value, detail, flex, color = colors.text, textAlign = 'right', role }) {
+export const TableCell = memo(function TableCell({
+  value,
+  detail,
+  flex,
+  color = colors.text,
+  textAlign = 'right',
+  role,
+}) {
   return (
     <View role={role} style={{ flex }}>
       <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.value, { color, textAlign }]}>
@@ -39,4 +47,4 @@ export function TableCell({ value, detail, flex, color = colors.text, textAlign 
       ) : null}
     </View>
   );
-}
+});

@@ -1,4 +1,6 @@
 import { getDay } from 'arcbook-functions/domain/days.js';
+import Funnel from 'lucide-react-native/icons/funnel';
+import X from 'lucide-react-native/icons/x';
 import { FewShotsNote } from '../../../components/FewShotsNote.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { Note } from '../../../components/Note.js';
@@ -33,6 +35,7 @@ export function WorkoutSection({ rows, selectedSourceId, onSelect }) {
             title={getItemName(row.sourceId)}
             subtitle={joinDetails(isSelected && 'Filter on', describeLastCompletion(row))}
             right={<PercentFigure tally={row} />}
+            actionIcon={isSelected ? X : Funnel}
             isHighlighted={isSelected}
             onPress={() => onSelect(isSelected ? undefined : row.sourceId)}
           />

@@ -1,6 +1,7 @@
 import { ZONES } from 'arcbook-functions/domain/enums.js';
 import { XStack, YStack } from 'tamagui';
 import { Note } from '../../../components/Note.js';
+import { Body } from '../../../components/Text.js';
 import { formatMarkedPercent, formatTally } from '../../../lib/formatText.js';
 import { ZONE_LABELS } from '../../../lib/labels.js';
 import { colors } from '../../../theme/tokens.js';
@@ -19,7 +20,9 @@ function ZoneRow({ label, tally, teamTally, isTotal = false }) {
       borderTopWidth={1}
       borderColor={isTotal ? '$cyanBorder' : '$divider'}
     >
-      <TableCell role="rowheader" flex={FLEX.zone} textAlign="left" value={label} />
+      <Body role="rowheader" isProportional weight="semibold" flex={FLEX.zone}>
+        {label}
+      </Body>
       <TableCell role="cell" flex={FLEX.tally} value={formatTally(tally)} />
       <TableCell
         role="cell"
