@@ -1,26 +1,26 @@
 import { createStore } from 'zustand/vanilla';
 import { UserFacingError } from '../errors.js';
+import { createOutboxRows } from './outboxRows.js';
 
-const FORMAT_VERSION = 1;
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
+/** An outdated row is sent again after a restart, and its receipt keeps it from applying twice. */
+function logOutdatedRow(error) {
+  console.warn('Outbox row update failed', error);
+}
+
 /**
  * A durable first-in, first-out queue of one coach's edits. `store` holds {entries}, each
- * {formatVersion, sequence, edit, label, isOwner, refusal}. A refused entry stays, with the
- * server's reason in `refusal`, until it is dismissed; one without a `label` is dropped instead.
+ * {sequence, edit, label, isOwner, refusal}. A refused entry stays, with the server's reason in
+ * `refusal`, until it is dismissed; one without a `label` is dropped instead.
  *
- * storage    AsyncStorage. Each entry has its own key, so two browser tabs cannot erase each other's
+ * storage    AsyncStorage
  * sendEntry  resolves once the edit is committed; throws UserFacingError if it is refused
  */
 export async function openOutbox({ storage, coachId, sendEntry }) {
-  const keyPrefix = `outbox/${coachId}/`;
-  const getStoredKeys = async () =>
-    (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
-  const sortEntries = (entries) => entries.sort((a, b) => a.sequence - b.sequence);
-
-  const storedPairs = await storage.multiGet(await getStoredKeys());
-  const storedEntries = sortEntries(storedPairs.map(([, text]) => JSON.parse(text)));
+  const rows = createOutboxRows(storage, coachId);
+  const storedEntries = await rows.loadEntries();
   const store = createStore(() => ({ entries: storedEntries }));
 
   let lastSequence = storedEntries.at(-1)?.sequence ?? 0;
@@ -29,18 +29,20 @@ export async function openOutbox({ storage, coachId, sendEntry }) {
   let isSending = false;
   let isClosed = false;
 
-  const getOtherEntries = (editId) =>
-    store.getState().entries.filter(({ edit }) => edit.id !== editId);
-  const getNextEntry = () => store.getState().entries.find((entry) => !entry.refusal);
-
-  async function saveEntry(entry) {
-    await storage.setItem(keyPrefix + entry.edit.id, JSON.stringify(entry));
-    store.setState({ entries: sortEntries([...getOtherEntries(entry.edit.id), entry]) });
-  }
+  const getEntries = () => store.getState().entries;
+  const getNextEntry = () => getEntries().find((entry) => !entry.refusal);
 
   async function removeEntry(editId) {
-    await storage.removeItem(keyPrefix + editId);
-    store.setState({ entries: getOtherEntries(editId) });
+    await rows.removeEntry(editId).catch(logOutdatedRow);
+    store.setState({ entries: getEntries().filter(({ edit }) => edit.id !== editId) });
+  }
+
+  async function markRefused(entry, refusal) {
+    const refusedEntry = { ...entry, refusal };
+    await rows.saveEntry(refusedEntry).catch(logOutdatedRow);
+    store.setState({
+      entries: getEntries().map((other) => (other === entry ? refusedEntry : other)),
+    });
   }
 
   async function processEntry(entry) {
@@ -48,7 +50,8 @@ export async function openOutbox({ storage, coachId, sendEntry }) {
       await sendEntry(entry);
     } catch (error) {
       if (isClosed || !(error instanceof UserFacingError)) throw error;
-      if (entry.label) return saveEntry({ ...entry, refusal: error.message });
+      const isCleared = !getEntries().includes(entry);
+      if (entry.label && !isCleared) return markRefused(entry, error.message);
     }
     return removeEntry(entry.edit.id);
   }
@@ -58,7 +61,10 @@ export async function openOutbox({ storage, coachId, sendEntry }) {
     isSending = true;
     clearTimeout(retryTimer);
     try {
-      while (!isClosed && getNextEntry()) await processEntry(getNextEntry());
+      while (!isClosed && getNextEntry()) {
+        await processEntry(getNextEntry());
+        retryDelay = FIRST_RETRY_DELAY_MS;
+      }
     } catch {
       if (!isClosed) retryTimer = setTimeout(sendEntries, retryDelay);
       retryDelay = Math.min(retryDelay * 2, MAX_RETRY_DELAY_MS);
@@ -76,14 +82,9 @@ export async function openOutbox({ storage, coachId, sendEntry }) {
   /** Resolves once the entry is stored on the device. */
   async function addEntry({ edit, label, isOwner }) {
     lastSequence = Math.max(lastSequence + 1, Date.now());
-    await saveEntry({
-      formatVersion: FORMAT_VERSION,
-      sequence: lastSequence,
-      edit,
-      label,
-      isOwner,
-      refusal: null,
-    });
+    const entry = { sequence: lastSequence, edit, label, isOwner, refusal: null };
+    await rows.saveEntry(entry);
+    store.setState({ entries: [...getEntries(), entry] });
     flush();
   }
 
@@ -92,8 +93,10 @@ export async function openOutbox({ storage, coachId, sendEntry }) {
     clearTimeout(retryTimer);
   }
 
+  /** Discards every entry. One that is already being sent may still be committed. */
   async function clear() {
-    await storage.multiRemove(await getStoredKeys());
+    store.setState({ entries: [] });
+    await rows.clear();
   }
 
   return { store, addEntry, removeEntry, flush, close, clear };
