@@ -18,10 +18,10 @@ export function createLiveQueries({ listen, snapshotStore, onSnapshot }) {
   const getRecords = (key) => store.getState()[key]?.records;
 
   /** Looks for a single document among the loaded queries, so a listed item opens offline. */
-  function findLoadedDocument({ collection, id }) {
+  function findLoadedDocument({ collection, teamId, id }) {
     if (!id) return null;
     const record = [...subscriptions.values()]
-      .filter(({ spec }) => spec.collection === collection)
+      .filter(({ spec }) => spec.collection === collection && spec.teamId === teamId)
       .flatMap(({ key }) => getRecords(key) ?? [])
       .find((candidate) => candidate.id === id);
     return record ? [record] : null;
@@ -58,6 +58,12 @@ export function createLiveQueries({ listen, snapshotStore, onSnapshot }) {
     store.setState({ [key]: undefined });
   }
 
+  function restartIfFailed(subscription) {
+    if (!store.getState()[subscription.key]?.error) return;
+    store.setState({ [subscription.key]: undefined });
+    startListener(subscription);
+  }
+
   /** Keeps the query live until the returned function is called. */
   function retainQuery(spec) {
     const key = getQueryKey(spec);
@@ -67,6 +73,7 @@ export function createLiveQueries({ listen, snapshotStore, onSnapshot }) {
     }
     const subscription = subscriptions.get(key);
     clearTimeout(subscription.releaseTimer);
+    if (subscription.retainCount === 0) restartIfFailed(subscription);
     subscription.retainCount += 1;
 
     return () => {
@@ -79,11 +86,7 @@ export function createLiveQueries({ listen, snapshotStore, onSnapshot }) {
 
   /** Restarts the listeners that an error ended. */
   function retryFailedQueries() {
-    for (const subscription of subscriptions.values()) {
-      if (!store.getState()[subscription.key]?.error) continue;
-      store.setState({ [subscription.key]: undefined });
-      startListener(subscription);
-    }
+    for (const subscription of subscriptions.values()) restartIfFailed(subscription);
   }
 
   function closeQueries(shouldClose) {

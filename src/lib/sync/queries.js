@@ -46,17 +46,27 @@ export function matchesQuery(record, spec) {
   );
 }
 
+/** Leaves out another team's document, whose stored copy would outlive a purge of that team. */
+function getDocumentRecords(snapshot, { teamId }) {
+  const record = toRecord(snapshot);
+  const isOtherTeam = teamId && record?.teamId && record.teamId !== teamId;
+  return record && !isOtherTeam ? [record] : [];
+}
+
 /**
  * Calls `onRecords(records, {isFromCache})` for each snapshot, and returns the unsubscribe
- * function. A query's unchanged records keep their identity between calls.
+ * function. A query's unchanged records keep their identity between calls. A snapshot with writes
+ * that the server has not confirmed is skipped, since the outbox overlay already shows them.
  */
 export function listenToQuery(db, spec, onRecords, onError) {
   const options = { includeMetadataChanges: true };
+  function emitRecords(records, { fromCache, hasPendingWrites }) {
+    if (!hasPendingWrites) onRecords(records, { isFromCache: fromCache });
+  }
+
   if (spec.id) {
     const handleDocument = (snapshot) =>
-      onRecords(snapshot.exists() ? [toRecord(snapshot)] : [], {
-        isFromCache: snapshot.metadata.fromCache,
-      });
+      emitRecords(getDocumentRecords(snapshot, spec), snapshot.metadata);
     return onSnapshot(doc(db, spec.collection, spec.id), options, handleDocument, onError);
   }
 
@@ -68,7 +78,7 @@ export function listenToQuery(db, spec, onRecords, onError) {
       for (const change of changes) recordsById.set(change.doc.id, toRecord(change.doc));
       records = snapshot.docs.map(({ id }) => recordsById.get(id));
     }
-    onRecords(records, { isFromCache: snapshot.metadata.fromCache });
+    emitRecords(records, snapshot.metadata);
   }
   return onSnapshot(buildFirestoreQuery(db, spec), options, handleQuery, onError);
 }

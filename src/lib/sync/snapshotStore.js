@@ -1,23 +1,39 @@
+import { createSerialQueue } from './serialQueue.js';
+
 const INDEX_KEY = 'index';
 const MAX_TOTAL_LENGTH = 16_000_000;
+
+function logFailure(error) {
+  console.warn('Snapshot storage operation failed', error);
+  return null;
+}
 
 /**
  * Keeps the last server snapshot of each query for one coach, evicting the least recently saved
  * past `maxTotalLength` characters. It is only a cache, so a storage failure is logged, not thrown.
  */
 export function createSnapshotStore({ storage, coachId, maxTotalLength = MAX_TOTAL_LENGTH }) {
-  /** [{key, teamId, length}], least recently saved first. */
-  let entries = [];
-  let lastOperation = Promise.resolve();
+  /** [{key, teamId, length}], least recently saved first. Null until `loadEntries` succeeds. */
+  let entries = null;
   const unsavedRecords = new Map();
+  const enqueue = createSerialQueue();
 
-  /** Runs operations one at a time, so the index always matches the stored rows. */
-  function enqueue(operation) {
-    lastOperation = lastOperation.then(operation).catch((error) => {
-      console.warn('Snapshot storage operation failed', error);
-      return null;
-    });
-    return lastOperation;
+  const readRow = async (key) => JSON.parse((await storage.getItem(key)) ?? 'null');
+
+  /** Wipes the storage unless its index is readable and belongs to `coachId`. */
+  async function loadEntries() {
+    const index = await readRow(INDEX_KEY).catch(logFailure);
+    if (index?.coachId === coachId) return index.entries;
+    await storage.clear();
+    return [];
+  }
+
+  /** Runs operations one at a time, and only on storage that holds no other coach's rows. */
+  function runOperation(operation) {
+    return enqueue(async () => {
+      entries ??= await loadEntries();
+      return operation();
+    }).catch(logFailure);
   }
 
   async function replaceEntries(nextEntries) {
@@ -29,45 +45,43 @@ export function createSnapshotStore({ storage, coachId, maxTotalLength = MAX_TOT
     await storage.setItem(INDEX_KEY, JSON.stringify({ coachId, entries }));
   }
 
-  async function writeSnapshot(key, teamId) {
-    const text = JSON.stringify(unsavedRecords.get(key));
-    unsavedRecords.delete(key);
-
+  async function writeSnapshot(key, teamId, records) {
+    const text = JSON.stringify(records);
     const otherEntries = entries.filter((entry) => entry.key !== key);
-    let totalLength = otherEntries.reduce((sum, entry) => sum + entry.length, text.length);
-    while (totalLength > maxTotalLength && otherEntries.length > 0) {
-      totalLength -= otherEntries.shift().length;
+    if (text.length > maxTotalLength) {
+      await replaceEntries(otherEntries);
+      return;
     }
+
+    let totalLength = otherEntries.reduce((sum, entry) => sum + entry.length, text.length);
+    while (totalLength > maxTotalLength) totalLength -= otherEntries.shift().length;
     await replaceEntries([...otherEntries, { key, teamId, length: text.length }]);
     await storage.setItem(key, text);
   }
 
-  enqueue(async () => {
-    const index = JSON.parse((await storage.getItem(INDEX_KEY)) ?? 'null');
-    if (index?.coachId === coachId) entries = index.entries;
-    else await storage.clear();
-  });
-
   return {
     /** Resolves to the stored records, or null. */
-    loadRecords: (key) => enqueue(async () => JSON.parse((await storage.getItem(key)) ?? 'null')),
+    loadRecords: (key) => runOperation(() => readRow(key)),
 
     /** Saves of one key that are waiting together are written once, with the latest records. */
     saveRecords(key, teamId, records) {
-      const isQueued = unsavedRecords.has(key);
       unsavedRecords.set(key, records);
-      return isQueued ? lastOperation : enqueue(() => writeSnapshot(key, teamId));
+      return runOperation(async () => {
+        if (unsavedRecords.get(key) !== records) return;
+        unsavedRecords.delete(key);
+        await writeSnapshot(key, teamId, records);
+      });
     },
 
     purgeOtherTeams: (teamIds) =>
-      enqueue(() =>
+      runOperation(() =>
         replaceEntries(entries.filter(({ teamId }) => !teamId || teamIds.includes(teamId))),
       ),
 
     clear: () =>
-      enqueue(() => {
+      runOperation(async () => {
+        await storage.clear();
         entries = [];
-        return storage.clear();
       }),
   };
 }
