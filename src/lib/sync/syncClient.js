@@ -30,7 +30,7 @@ export async function openSyncClient({
   const connectionStore = createStore(() => ({ isOffline: false, hasSyncedMemberships: false }));
   const snapshotStore = createSnapshotStore({ storage: snapshotStorage, coachId });
   const outbox = await openOutbox({ storage: outboxStorage, coachId, sendEntry });
-  const localEditIds = new Set(outbox.store.getState().entries.map(({ edit }) => edit.id));
+  const knownEditIds = new Set(outbox.store.getState().entries.map(({ edit }) => edit.id));
   const liveQueries = createLiveQueries({
     listen: (spec, onRecords, onError) => listenToQuery(db, spec, onRecords, onError),
     snapshotStore,
@@ -39,7 +39,7 @@ export async function openSyncClient({
 
   async function sendEntry(entry) {
     const { didOverwrite } = await sendEdit({ db, functions }, entry);
-    if (didOverwrite) onConflict({ didWin: true, name: entry.label.name });
+    if (didOverwrite && entry.label) onConflict({ didWin: true, name: entry.label.name });
   }
 
   /** The memberships listener is always open, so it also reports the state of the connection. */
@@ -58,7 +58,8 @@ export async function openSyncClient({
   function handleSnapshot(snapshot) {
     if (snapshot.spec === membershipsSpec) handleMemberships(snapshot);
     if (snapshot.isFromCache) return;
-    for (const record of findOverwrittenRecords(snapshot, coachId, localEditIds)) {
+    for (const record of findOverwrittenRecords(snapshot, coachId, knownEditIds)) {
+      knownEditIds.add(record.overwrittenBy[coachId]);
       onConflict({ didWin: false, name: record.name ?? record.displayName });
     }
   }
@@ -89,7 +90,7 @@ export async function openSyncClient({
     const { data: edit, error } = editSchema.safeParse(draft);
     if (error) throw new UserFacingError(error.issues[0].message);
 
-    localEditIds.add(edit.id);
+    knownEditIds.add(edit.id);
     try {
       await outbox.addEntry({ edit, label, isOwner });
     } catch (cause) {
