@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { LaunchError } from './LaunchError.js';
+import { CommandError } from '../CommandError.js';
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 
@@ -30,7 +30,7 @@ export async function runWithLifecycle(main) {
   // The first abort sets the reason, so errors caused by the shutdown itself are not reported.
   const { reason } = signal;
   if (reason.name !== 'AbortError') {
-    console.error(reason instanceof LaunchError ? reason.message : reason);
+    console.error(reason instanceof CommandError ? reason.message : reason);
     process.exitCode = 1;
   }
 

@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util';
-import { LaunchError } from './LaunchError.js';
+import { CommandError } from '../CommandError.js';
 
 const FLAG = { type: 'boolean', default: false };
 
@@ -8,6 +8,6 @@ export function parseOptions() {
     const { values } = parseArgs({ options: { lan: FLAG, reset: FLAG } });
     return { isLan: values.lan, shouldReset: values.reset };
   } catch (error) {
-    throw new LaunchError(`${error.message}. Usage: npm run dev -- [--lan] [--reset]`);
+    throw new CommandError(`${error.message}. Usage: npm run dev -- [--lan] [--reset]`);
   }
 }

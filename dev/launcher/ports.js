@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import { CommandError } from '../CommandError.js';
 import { EMULATOR_HOST, SUITE_CONFIG } from '../emulators/settings.js';
-import { LaunchError } from './LaunchError.js';
 
 export async function assertPortIsFree(port, serviceName) {
   const server = createServer().listen(port, EMULATOR_HOST);
@@ -9,7 +9,7 @@ export async function assertPortIsFree(port, serviceName) {
     await once(server, 'listening');
   } catch (error) {
     if (error.code !== 'EADDRINUSE') throw error;
-    throw new LaunchError(
+    throw new CommandError(
       `Port ${port} (${serviceName}) is in use: stop the process that holds it.`,
     );
   }

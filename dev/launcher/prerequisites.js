@@ -1,5 +1,5 @@
 import { execa } from 'execa';
-import { LaunchError } from './LaunchError.js';
+import { CommandError } from '../CommandError.js';
 
 const PREREQUISITES = [
   {
@@ -17,6 +17,6 @@ const PREREQUISITES = [
 export async function assertPrerequisites(env) {
   for (const { command, versionFlag, message } of PREREQUISITES) {
     const { failed } = await execa(command, [versionFlag], { env, reject: false });
-    if (failed) throw new LaunchError(message);
+    if (failed) throw new CommandError(message);
   }
 }

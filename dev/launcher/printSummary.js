@@ -1,3 +1,4 @@
+import { VARSITY_PLAYERS } from '../demo/players.js';
 import { ASSISTANT_COACH, HEAD_COACH } from '../testLogins.js';
 import { listLanAddresses } from './lan.js';
 import { EXPO_PORT } from './startExpo.js';
@@ -9,6 +10,7 @@ export function printSummary({ isLan }) {
     ...lanAddresses.map((address) => ['Expo Go', `exp://${address}:${EXPO_PORT}`]),
     ['Head coach', `${HEAD_COACH.email} / ${HEAD_COACH.password}`],
     ['Assistant', `${ASSISTANT_COACH.email} / ${ASSISTANT_COACH.password}`],
+    ['Player app', `npm run player -- finish ${VARSITY_PLAYERS[0].playerCode} 14/20`],
   ];
 
   console.log('\nArcbook is running.\n');

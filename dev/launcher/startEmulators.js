@@ -2,10 +2,10 @@ import { createWriteStream } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { execa } from 'execa';
+import { CommandError } from '../CommandError.js';
 import { PROJECT_ID, SUITE_NAME } from '../emulators/settings.js';
 import { isProblemLine } from './emulatorOutput.js';
 import { createFirebaseEnvironment } from './firebaseEnvironment.js';
-import { LaunchError } from './LaunchError.js';
 import { waitForStop } from './lifecycle.js';
 import { ROOT_DIRECTORY } from './paths.js';
 import { assertEmulatorPortsAreFree } from './ports.js';
@@ -39,7 +39,7 @@ export async function startEmulators(
     ['emulators:exec', KEEP_ALIVE_COMMAND, '--only', 'auth,firestore,functions', ...flags],
     { cwd: ROOT_DIRECTORY, env, detached: true, all: true, buffer: false, reject: false },
   );
-  cli.then(() => lifecycle.fail(new LaunchError(`The emulators exited: see ${LOG_FILE}.`)));
+  cli.then(() => lifecycle.fail(new CommandError(`The emulators exited: see ${LOG_FILE}.`)));
   lifecycle.defer(async () => {
     console.log('Stopping the emulators…');
     cli.stdin.end();

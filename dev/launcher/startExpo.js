@@ -1,19 +1,10 @@
-import { setTimeout } from 'node:timers/promises';
 import { execa } from 'execa';
-import { LaunchError } from './LaunchError.js';
+import { CommandError } from '../CommandError.js';
 import { OFFLINE_ENVIRONMENT } from './offlineEnvironment.js';
 import { DEV_DIRECTORY } from './paths.js';
+import { waitForServer } from './waitForServer.js';
 
 export const EXPO_PORT = 8081;
-
-const POLL_INTERVAL_MS = 250;
-
-function isExpoReady() {
-  return fetch(`http://127.0.0.1:${EXPO_PORT}/status`).then(
-    (response) => response.ok,
-    () => false,
-  );
-}
 
 /** Starts Expo on the dev entry and resolves when it accepts requests. */
 export async function startExpo(lifecycle, { isLan }) {
@@ -27,13 +18,11 @@ export async function startExpo(lifecycle, { isLan }) {
     buffer: false,
     reject: false,
   });
-  expo.then(() => lifecycle.fail(new LaunchError('Expo exited: see its output above.')));
+  expo.then(() => lifecycle.fail(new CommandError('Expo exited: see its output above.')));
   lifecycle.defer(async () => {
     expo.kill();
     await expo;
   });
 
-  while (!(await isExpoReady())) {
-    await setTimeout(POLL_INTERVAL_MS, undefined, { signal: lifecycle.signal });
-  }
+  await waitForServer(lifecycle, `http://127.0.0.1:${EXPO_PORT}/status`);
 }

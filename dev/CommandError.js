@@ -1,2 +1,2 @@
 /** An expected failure, reported as its one-line message without a stack trace. */
-export class LaunchError extends Error {}
+export class CommandError extends Error {}
