@@ -1,7 +1,11 @@
+import { Platform } from 'react-native';
 import { YStack } from 'tamagui';
 import { colors, glows } from '../theme/tokens.js';
 import { BarLabel } from './BarLabel.js';
 import { Touchable } from './Touchable.js';
+
+// iOS has no accessibility trait for a tab.
+const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' });
 
 /** One tab of the TabBar. `hasBadge` adds a dot, and "unread" to the accessible name. */
 export function TabBarItem({ title, renderIcon, hasBadge, isSelected, onPress }) {
@@ -9,7 +13,7 @@ export function TabBarItem({ title, renderIcon, hasBadge, isSelected, onPress })
 
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       label={hasBadge ? `${title}, unread` : title}
       aria-selected={isSelected}
       onPress={onPress}

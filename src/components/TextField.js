@@ -67,6 +67,8 @@ export function TextField({
           multiline={multiline}
           secureTextEntry={isPassword && !isPasswordVisible}
           keyboardAppearance="dark"
+          // The default blurs first, which closes the keyboard between fields.
+          submitBehavior={inputProps.enterKeyHint === 'next' ? 'submit' : undefined}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.blue}
           cursorColor={colors.cyan}
