@@ -25,7 +25,8 @@ export function defineFunctions({ createPushGateway }) {
   return {
     onShotResultCreated: onDocumentCreated(
       { document: 'shotResults/{resultId}', retry: true },
-      (event) => processShotResult(services, event.params.resultId),
+      // The player app chooses the id, and event.params garbles percent signs and non-ASCII text.
+      (event) => processShotResult(services, event.data.id),
     ),
     onAssignmentCreated: onDocumentCreated(
       { document: 'assignments/{assignmentId}', retry: true },

@@ -24,7 +24,7 @@ function cancelInvalidAssignment(context, assignmentId, cancelReason) {
 export function createTargets(db, assignmentId) {
   return runInTransaction(db, async (context) => {
     const assignment = await readRecord(context, 'assignments', assignmentId);
-    if (!assignment || assignment.hasTargets || assignment.status === 'cancelled') return;
+    if (!assignment || assignment.hasTargets || assignment.cancelReason) return;
     const { teamId, playerIds, createdBy } = assignment;
 
     const validation = assignmentContentSchema.safeParse(assignment);
@@ -32,6 +32,9 @@ export function createTargets(db, assignmentId) {
       cancelInvalidAssignment(context, assignmentId, validation.error.issues[0].message);
       return;
     }
+    // A cancel can precede this trigger, and must not exempt the assignment from validation.
+    if (assignment.status === 'cancelled') return;
+
     const rosterEntryIds = playerIds.map((playerId) => getRosterEntryId(teamId, playerId));
     const rosterEntries = await readRecords(context, 'rosterEntries', rosterEntryIds);
     if (rosterEntries.includes(null)) {
@@ -46,7 +49,9 @@ export function createTargets(db, assignmentId) {
     }
     const isEveryoneExcused = targets.every((target) => target.isExcused);
     const status = isEveryoneExcused ? 'closed' : getActiveStatus(assignment.dueAt, Date.now());
-    updateRecord(context, 'assignments', assignmentId, { status, hasTargets: true });
+    // The parsed drills have a bounded size, so later updates always fit in the document.
+    const { drills } = validation.data;
+    updateRecord(context, 'assignments', assignmentId, { drills, status, hasTargets: true });
 
     if (assignment.seriesIndex === 0) {
       const event = buildAssignmentEvent(assignment, creator?.displayName ?? 'A coach');

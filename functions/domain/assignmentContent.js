@@ -1,3 +1,5 @@
+import { assignmentContentSchema } from './schemas.js';
+
 function copyDrill({ id, name, zone, shotType, targetAttempts, timeLimitMin, notes }) {
   return { drillId: id, name, zone, shotType, targetAttempts, timeLimitMin, notes };
 }
@@ -15,4 +17,13 @@ export function buildAssignmentContent({ workout, drills, playerIds }) {
     drills: drills.map(copyDrill),
     playerIds,
   };
+}
+
+/**
+ * Makes a stored assignment safe to read. The rules cannot check the items of `drills`, so they can
+ * hold anything until the trigger sets `hasTargets`.
+ */
+export function omitMalformedDrills(assignment) {
+  const isValid = assignment.hasTargets || assignmentContentSchema.safeParse(assignment).success;
+  return isValid ? assignment : { ...assignment, drills: [] };
 }

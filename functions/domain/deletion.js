@@ -1,3 +1,5 @@
+import { omitMalformedDrills } from './assignmentContent.js';
+
 /**
  * Returns why the drill or workout with `itemId` cannot be deleted, or null if it can.
  * `workouts` are the team's unarchived ones, `activeAssignments` its scheduled and open ones.
@@ -10,10 +12,9 @@ export function getDeletionBlocker(itemId, { workouts, activeAssignments }) {
     return `This drill is in ${workoutNames.join(', ')}. Take it out there first.`;
   }
 
-  const assignment = activeAssignments.find(
-    ({ workoutId, drills }) =>
-      workoutId === itemId || drills.some(({ drillId }) => drillId === itemId),
-  );
+  const usesItem = ({ workoutId, drills }) =>
+    workoutId === itemId || drills.some(({ drillId }) => drillId === itemId);
+  const assignment = activeAssignments.map(omitMalformedDrills).find(usesItem);
   if (!assignment) return null;
   return `The ${assignment.status} assignment “${assignment.name}” uses it. Cancel that assignment or wait until it closes.`;
 }

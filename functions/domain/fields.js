@@ -7,12 +7,23 @@ import { LIMITS } from './limits.js';
  * same schema serves the form and the server. Messages are shown to coaches.
  */
 
-export const idField = z.string().check(z.refine(isDocumentId, 'That item does not exist.'));
+const ID_MESSAGE = 'That item does not exist.';
+
+export const idField = z.string().check(z.refine(isDocumentId, ID_MESSAGE));
+
+/** An id that a client generates. Composite ids use "_" as their separator, so it has none. */
+export const generatedIdField = z.string().check(z.regex(/^[A-Za-z0-9-]{1,64}$/, ID_MESSAGE));
+
+/** Truncating an emoji leaves a lone surrogate, which has no UTF-8 encoding and fails the write. */
+function removeLoneSurrogates(text) {
+  return text.replace(/([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF]/g, '$1');
+}
 
 export function createTextField({ minLength = 0, maxLength, requiredMessage }) {
   return z
     .string(requiredMessage)
     .check(
+      z.overwrite(removeLoneSurrogates),
       z.normalize('NFC'),
       z.trim(),
       z.minLength(minLength, requiredMessage),
@@ -48,8 +59,9 @@ function normalizePlayerCode(text) {
   return text.normalize('NFKC').replace(separators, '').toUpperCase();
 }
 
+const PLAYER_CODE_PATTERN = new RegExp(`^[A-Z0-9]{${LIMITS.playerCodeLength}}$`);
 const PLAYER_CODE_MESSAGE = `A player code has ${LIMITS.playerCodeLength} letters and digits.`;
 
 export const playerCodeField = z
   .string(PLAYER_CODE_MESSAGE)
-  .check(z.overwrite(normalizePlayerCode), z.length(LIMITS.playerCodeLength, PLAYER_CODE_MESSAGE));
+  .check(z.overwrite(normalizePlayerCode), z.regex(PLAYER_CODE_PATTERN, PLAYER_CODE_MESSAGE));

@@ -40,14 +40,29 @@ export function buildLedgerEntries(assignment, target) {
   });
 }
 
+function countResults(entries) {
+  return entries.flatMap(([, , , , packedSets]) => packedSets).length;
+}
+
+/** Together the two limits keep a ledger below Firestore's maximum document size. */
+function isWithinLimits(entries) {
+  return (
+    entries.length <= LIMITS.assignmentsPerLedger &&
+    countResults(entries) <= LIMITS.resultsPerLedger
+  );
+}
+
 /**
  * Returns the fields of `ledger` (null when new) with the target's entry replaced, so a repeated
- * call changes nothing. Throws ResultRejectedError past LIMITS.resultsPerLedger.
+ * call changes nothing. Past a limit, an entry with results throws ResultRejectedError, and an
+ * entry with only an outcome is omitted so that its assignment can still close.
  */
 export function putLedgerEntry(ledger, { teamId, playerId, assignmentId }, { month, entry }) {
   const entries = { ...JSON.parse(ledger?.packed ?? '{}'), [assignmentId]: entry };
-  const resultCount = Object.values(entries).flatMap(([, , , , packedSets]) => packedSets).length;
-  if (resultCount > LIMITS.resultsPerLedger) throw new ResultRejectedError('monthly-limit');
+  if (!isWithinLimits(Object.values(entries))) {
+    if (countResults([entry]) > 0) throw new ResultRejectedError('monthly-limit');
+    delete entries[assignmentId];
+  }
   const packed = JSON.stringify(entries);
   return { teamId, playerId, month, formatVersion: FORMAT_VERSION, packed };
 }

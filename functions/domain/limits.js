@@ -18,5 +18,6 @@ export const LIMITS = {
   attemptsPerResult: 1000,
   setsPerDrill: 50,
   resultsPerLedger: 3000,
+  assignmentsPerLedger: 4000,
   feedEventsPerEdit: 100,
 };

@@ -4,6 +4,7 @@ import {
   createIntegerField,
   createTextField,
   emailField,
+  generatedIdField,
   idField,
   playerCodeField,
 } from './fields.js';
@@ -62,7 +63,7 @@ const drillCountChecks = [
 export const workoutSchema = z.object({
   name: nameField,
   description: notesField,
-  drillIds: z.array(idField).check(...drillCountChecks),
+  drillIds: z.array(generatedIdField).check(...drillCountChecks),
 });
 
 export const playerIdsField = z.array(idField).check(
@@ -74,12 +75,12 @@ export const playerIdsField = z.array(idField).check(
 /** What an assignment copies from its workout or drill, and who it is for. */
 export const assignmentContentSchema = z
   .object({
-    workoutId: z.nullable(idField),
+    workoutId: z.nullable(generatedIdField),
     workoutVersion: z.nullable(z.int().check(z.gte(1))),
-    drillId: z.nullable(idField),
+    drillId: z.nullable(generatedIdField),
     name: nameField,
     drills: z
-      .array(z.object({ drillId: idField, ...drillShape }).check(freeThrowCheck))
+      .array(z.object({ drillId: generatedIdField, ...drillShape }).check(freeThrowCheck))
       .check(...drillCountChecks),
     playerIds: playerIdsField,
   })

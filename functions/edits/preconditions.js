@@ -26,17 +26,19 @@ async function requireAssignableItem(context, { teamId, payload }) {
   }
 }
 
-/** Counts results that the trigger has not processed yet too, so a cancel cannot overtake one. */
-async function requireCancellableAssignment(context, { payload }) {
-  const query = context.db
-    .collection('shotResults')
-    .where('assignmentId', '==', payload.assignmentId)
-    .limit(1);
-  if ((await queryRecords(context, query)).length > 0) {
+async function requireCancellableAssignment(context, { payload: { assignmentId } }) {
+  const buildQuery = (collection) =>
+    context.db.collection(collection).where('assignmentId', '==', assignmentId).limit(1);
+
+  // Results that the trigger has not processed yet count too, so a cancel cannot overtake one.
+  if ((await queryRecords(context, buildQuery('shotResults'))).length > 0) {
     throw createRefusal('failed-precondition', MESSAGES.cancelAfterResults);
   }
-  const assignment = await readRecord(context, 'assignments', payload.assignmentId);
-  if (assignment.status === 'closed') {
+  // The status job records misses one by one, and closes the assignment after the last.
+  const missedQuery = buildQuery('assignmentTargets').where('status', '==', 'missed');
+  const missedTargets = await queryRecords(context, missedQuery);
+  const assignment = await readRecord(context, 'assignments', assignmentId);
+  if (assignment.status === 'closed' || missedTargets.length > 0) {
     throw createRefusal('failed-precondition', 'This assignment has already closed.');
   }
 }

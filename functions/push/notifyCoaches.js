@@ -1,3 +1,4 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { formatEventHeadline, formatEventScore } from '../domain/feedEvents.js';
 
@@ -18,6 +19,16 @@ async function sendPush(pushGateway, coachId, event) {
   }
 }
 
+async function updatePushFailure(membership, hasPushFailure) {
+  if (hasPushFailure === Boolean(membership.get('hasPushFailure'))) return;
+  try {
+    await membership.ref.update({ hasPushFailure });
+  } catch (error) {
+    // The coach can be revoked while the push is in flight.
+    if (error.code !== GrpcStatus.NOT_FOUND) throw error;
+  }
+}
+
 /**
  * Sends a completed or missed `event` to each coach of its team. A failure is recorded on the
  * coach's membership, where it makes the app show the settings banner.
@@ -28,9 +39,7 @@ export async function notifyCoaches({ db, pushGateway }, event) {
   await Promise.all(
     memberships.docs.map(async (membership) => {
       const { hasPushFailure } = await sendPush(pushGateway, membership.get('coachId'), event);
-      if (hasPushFailure !== Boolean(membership.get('hasPushFailure'))) {
-        await membership.ref.update({ hasPushFailure });
-      }
+      await updatePushFailure(membership, hasPushFailure);
     }),
   );
 }

@@ -11,7 +11,7 @@ import {
 } from '../domain/resultValidation.js';
 import { notifyCoaches } from '../push/notifyCoaches.js';
 import { readRecord, runInTransaction, updateRecord } from '../shared/firestore.js';
-import { rejectShotResult } from './rejectShotResult.js';
+import { isResultUnprocessed, rejectShotResult } from './rejectShotResult.js';
 import { updateTarget } from './updateTarget.js';
 
 /** Runs outside the transaction: a lock on the team would serialize all of its players' results. */
@@ -26,8 +26,7 @@ async function prepareAssignment(db, assignmentId) {
 
 /** Returns the feed event that the result created, or null. */
 async function applyResult(context, resultId, result) {
-  const storedResult = await readRecord(context, 'shotResults', resultId);
-  if (!storedResult || storedResult.status) return null;
+  if (!(await isResultUnprocessed(context, resultId))) return null;
 
   // Reading the assignment in this transaction orders the result against a concurrent cancel.
   const assignment = await readRecord(context, 'assignments', result.assignmentId);

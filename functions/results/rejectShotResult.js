@@ -1,17 +1,28 @@
 import * as logger from 'firebase-functions/logger';
+import { deleteRecord, readRecord, runInTransaction, setRecord } from '../shared/firestore.js';
 
 const MAX_PAYLOAD_LENGTH = 2000;
 
+/** A result's verdict is final: a retry can run after its team or assignment has changed. */
+export async function isResultUnprocessed(context, resultId) {
+  const storedResult = await readRecord(context, 'shotResults', resultId);
+  return storedResult !== null && !storedResult.status;
+}
+
 /** Moves a shotResults document to rejectedResults, as text, since its fields are unchecked. */
 export async function rejectShotResult(db, resultSnapshot, reason) {
+  const resultId = resultSnapshot.id;
   const playerId = resultSnapshot.get('playerId') ?? null;
   const payload = JSON.stringify(resultSnapshot.data()).slice(0, MAX_PAYLOAD_LENGTH).toWellFormed();
-  logger.warn(`Shot result rejected: resultId=${resultSnapshot.id} reason=${reason}`, { payload });
 
-  const rejectedReference = db.collection('rejectedResults').doc(resultSnapshot.id);
-  await db
-    .batch()
-    .set(rejectedReference, { playerId, reason, payload, rejectedAt: new Date() })
-    .delete(resultSnapshot.ref)
-    .commit();
+  const didReject = await runInTransaction(db, async (context) => {
+    if (!(await isResultUnprocessed(context, resultId))) return false;
+    const rejectedResult = { playerId, reason, payload, rejectedAt: new Date() };
+    setRecord(context, 'rejectedResults', resultId, rejectedResult);
+    deleteRecord(context, 'shotResults', resultId);
+    return true;
+  });
+  if (didReject) {
+    logger.warn(`Shot result rejected: resultId=${resultId} reason=${reason}`, { payload });
+  }
 }

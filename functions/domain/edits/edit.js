@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { idField } from '../fields.js';
+import { generatedIdField } from '../fields.js';
 import { libraryEdits } from './libraryEdits.js';
 import { scheduleEdits } from './scheduleEdits.js';
 import { teamEdits } from './teamEdits.js';
@@ -16,12 +16,11 @@ export const editSchema = z.discriminatedUnion(
   'type',
   Object.entries(EDIT_TYPES).map(([type, { payloadSchema }]) =>
     z.object({
-      id: idField,
+      id: generatedIdField,
       type: z.literal(type),
-      // Composite document ids use "_" as their separator.
-      teamId: z.string().check(z.regex(/^[A-Za-z0-9-]{1,64}$/)),
+      teamId: generatedIdField,
       coachId: z.string(),
-      baseEditId: z.nullable(idField),
+      baseEditId: z.nullable(generatedIdField),
       createdAt: z.int(),
       payload: payloadSchema,
     }),

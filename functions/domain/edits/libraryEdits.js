@@ -1,12 +1,12 @@
 import * as z from 'zod/mini';
-import { idField } from '../fields.js';
+import { generatedIdField } from '../fields.js';
 import { getWorkoutItemId } from '../ids.js';
 import { LIMITS } from '../limits.js';
 import { drillSchema, workoutSchema } from '../schemas.js';
 import { buildRevision, getRevisionFields } from './writes.js';
 
-const drillPayload = z.object({ drillId: idField, fields: drillSchema });
-const workoutPayload = z.object({ workoutId: idField, fields: workoutSchema });
+const drillPayload = z.object({ drillId: generatedIdField, fields: drillSchema });
+const workoutPayload = z.object({ workoutId: generatedIdField, fields: workoutSchema });
 
 function buildCreation(edit, collection, id, fields) {
   const ownership = { teamId: edit.teamId, ownerId: edit.coachId };
@@ -38,7 +38,7 @@ export const libraryEdits = {
     buildWrites: (edit, { drillId, fields }) => [buildRevision(edit, 'drills', drillId, fields)],
   },
   deleteDrill: {
-    payloadSchema: z.object({ drillId: idField }),
+    payloadSchema: z.object({ drillId: generatedIdField }),
     buildWrites: (edit, { drillId }) => [buildArchival('drills', drillId)],
   },
   createWorkout: {
@@ -57,7 +57,7 @@ export const libraryEdits = {
     ],
   },
   deleteWorkout: {
-    payloadSchema: z.object({ workoutId: idField }),
+    payloadSchema: z.object({ workoutId: generatedIdField }),
     buildWrites: (edit, { workoutId }) => [buildArchival('workouts', workoutId)],
   },
 };

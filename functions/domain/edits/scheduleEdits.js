@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { idField } from '../fields.js';
+import { generatedIdField } from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { assignmentContentSchema } from '../schemas.js';
 import { getActiveStatus } from '../statuses.js';
@@ -11,7 +11,7 @@ export const dueAtField = z
   .check(z.gte(Date.UTC(2000, 0), DUE_DATE_MESSAGE), z.lt(Date.UTC(2100, 0), DUE_DATE_MESSAGE));
 
 const occurrencesField = z
-  .array(z.object({ assignmentId: idField, dueAt: dueAtField }))
+  .array(z.object({ assignmentId: generatedIdField, dueAt: dueAtField }))
   .check(
     z.minLength(1, 'Choose a due date.'),
     z.maxLength(LIMITS.occurrences, `Repeat up to ${LIMITS.occurrences} times.`),
@@ -43,7 +43,7 @@ export const scheduleEdits = {
     buildWrites: buildAssignmentWrites,
   },
   cancelAssignment: {
-    payloadSchema: z.object({ assignmentId: idField }),
+    payloadSchema: z.object({ assignmentId: generatedIdField }),
     buildWrites: (edit, { assignmentId }) => [
       {
         operation: 'update',
