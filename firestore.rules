@@ -32,8 +32,10 @@ service cloud.firestore {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(keys);
     }
 
+    // Counts code points, as the app's schemas do; size() would count an emoji twice.
     function isText(value, minLength, maxLength) {
-      return value is string && value.size() >= minLength && value.size() <= maxLength;
+      return value is string
+        && value.matches('(?s).{' + string(minLength) + ',' + string(maxLength) + '}');
     }
 
     function isInteger(value, min, max) {
@@ -43,6 +45,12 @@ service cloud.firestore {
     // Composite ids use "_" as their separator, so a client-chosen id has none.
     function isId(value) {
       return value is string && value.matches('[A-Za-z0-9-]{1,64}');
+    }
+
+    // Rules have no loops. Only a list of strings is unchanged by joining and splitting.
+    function isIdList(value) {
+      return value is list && value.join(',').split(',') == value
+        && (value.join(',') + ',').matches('([A-Za-z0-9-]{1,64},)+');
     }
 
     function hasRevisionFields(data) {
@@ -140,8 +148,7 @@ service cloud.firestore {
 
       function isValidWorkout(data, version) {
         return isText(data.name, 1, 60) && isText(data.description, 0, 500)
-          && data.drillIds is list && isInteger(data.drillIds.size(), 1, 20)
-          && data.drillIds.join(',').matches('[A-Za-z0-9,-]+')
+          && isIdList(data.drillIds) && isInteger(data.drillIds.size(), 1, 20)
           && data.version == version;
       }
 
