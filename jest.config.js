@@ -1,3 +1,9 @@
+import { createRequire } from 'node:module';
+
+const require = createRequire(import.meta.url);
+
+const EMULATOR_SETUP_FILE = '<rootDir>/test/support/setUpEmulatorTests.js';
+
 /** Prefixes of the packages that publish untranspiled JSX or ES modules only. */
 const UNTRANSPILED_PACKAGES = [
   '@?react-native',
@@ -6,9 +12,11 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
   '@?tamagui',
   'lucide-react-native',
-  '@?firebase',
+  'firebase/',
+  '@firebase/',
   'd3-',
   'internmap',
+  'uuid',
 ];
 
 function matchTests(directories) {
@@ -34,13 +42,15 @@ function createPhoneProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: matchTests(['screens']),
+    testMatch: [`<rootDir>/test/screens/{,${platform}/}*.test.js`],
     transform: createBabelTransform({ name: 'metro', bundler: 'jest', platform }),
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
     ],
-    setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreenTests.js'],
+    // Firestore's react-native build needs the native XMLHttpRequest.
+    moduleNameMapper: { '^@firebase/firestore$': require.resolve('@firebase/firestore') },
+    setupFilesAfterEnv: [EMULATOR_SETUP_FILE, '<rootDir>/test/support/setUpScreenTests.js'],
   };
 }
 
@@ -49,11 +59,7 @@ export default {
     createNodeProject('unit', ['domain', 'lib']),
     createPhoneProject('ios'),
     createPhoneProject('android'),
-    createNodeProject(
-      'emulator',
-      ['rules', 'functions', 'sync', 'dev'],
-      ['<rootDir>/test/support/setUpEmulatorTests.js'],
-    ),
+    createNodeProject('emulator', ['rules', 'functions', 'sync', 'dev'], [EMULATOR_SETUP_FILE]),
     createNodeProject('bundles', ['bundles']),
   ],
 };

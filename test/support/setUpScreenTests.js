@@ -1,19 +1,37 @@
 import 'react-native-gesture-handler/jestSetup.js';
+import '../screens/support/nativeModules.js';
+import { format } from 'node:util';
+import { configure } from '@testing-library/react-native';
+import { setLogLevel } from 'firebase/firestore';
 import { setUpTests } from 'react-native-reanimated';
-
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
-jest.mock('react-native-keyboard-controller', () =>
-  require('react-native-keyboard-controller/jest'),
-);
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
-jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+import { disconnectAdmin } from '../../dev/emulators/admin.js';
+import { closeApp } from '../screens/support/app.js';
+import { resetDevice } from '../screens/support/device.js';
 
 setUpTests();
+configure({ asyncUtilTimeout: 60_000 });
 
-// React Native loads its components lazily, so a first render includes their transpilation.
-jest.setTimeout(120_000);
+// Firestore logs an error for a slow connection, which would fail a test on a busy machine.
+setLogLevel('silent');
+
+let consoleMessages;
+
+beforeEach(async () => {
+  // Firestore listeners update the screens at any time, which act() cannot enclose.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  consoleMessages = [];
+  for (const level of ['error', 'warn']) {
+    jest
+      .spyOn(console, level)
+      .mockImplementation((...args) => consoleMessages.push(format(...args)));
+  }
+  jest.clearAllMocks();
+  await resetDevice();
+});
+
+afterEach(async () => {
+  await closeApp();
+  expect(consoleMessages).toEqual([]);
+});
+
+afterAll(disconnectAdmin);
