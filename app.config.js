@@ -28,6 +28,14 @@ export default {
   android: {
     package: applicationId,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: colors.navy },
+    // Expo's native template requests these by default, and Arcbook uses none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+    // A restored backup would copy the sign-in token and replay old outbox edits on another phone.
+    allowBackup: false,
     intentFilters: linkDomains.map((host) => ({
       action: 'VIEW',
       autoVerify: true,
