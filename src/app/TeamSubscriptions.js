@@ -2,12 +2,14 @@ import { addDays } from 'arcbook-functions/domain/days.js';
 import { useLibrary } from '../features/library/services.js';
 import { useTeamLedgers } from '../features/results/services.js';
 import { DEFAULT_FRAME, useFrameRange } from '../features/results/useTimeFrame.js';
+import { useRoster } from '../features/roster/services.js';
 import { useActiveAssignments, useWeekAssignments } from '../features/schedule/services.js';
 import { useToday } from '../hooks/useToday.js';
 
 /** Keeps each tab's default data live, so that a tab not yet opened also works offline. */
 export function TeamSubscriptions() {
   const today = useToday();
+  useRoster();
   useLibrary();
   useActiveAssignments();
   useWeekAssignments(today);
