@@ -10,6 +10,7 @@ import { AssignScreen } from '../features/schedule/AssignScreen.js';
 import { RenameTeamScreen } from '../features/teams/RenameTeamScreen.js';
 import { TeamGate } from '../features/teams/TeamGate.js';
 import { TeamSettingsScreen } from '../features/teams/TeamSettingsScreen.js';
+import { useTeam } from '../hooks/useTeam.js';
 import { STACK_OPTIONS } from './AppNavigationContainer.js';
 import { HomeTabs } from './HomeTabs.js';
 import { TeamSubscriptions } from './TeamSubscriptions.js';
@@ -41,24 +42,31 @@ export const TEAM_LINKING_CONFIG = {
   },
 };
 
+function TeamStack() {
+  const { isHeadCoach } = useTeam();
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="Home" component={HomeTabs} />
+      <Stack.Screen name="PlayerDetail" component={PlayerDetailScreen} />
+      <Stack.Screen name="EditPlayer" component={EditPlayerScreen} />
+      <Stack.Screen name="AddPlayer" component={AddPlayerScreen} />
+      <Stack.Screen name="DrillEditor" component={DrillEditorScreen} />
+      <Stack.Screen name="WorkoutEditor" component={WorkoutEditorScreen} />
+      <Stack.Screen name="Assign" component={AssignScreen} />
+      <Stack.Screen name="AssignmentDetail" component={AssignmentDetailScreen} />
+      <Stack.Screen name="Result" component={ResultScreen} />
+      <Stack.Screen name="TeamSettings" component={TeamSettingsScreen} />
+      {isHeadCoach ? <Stack.Screen name="RenameTeam" component={RenameTeamScreen} /> : null}
+    </Stack.Navigator>
+  );
+}
+
 export function TeamNavigator({ route }) {
   const { teamId } = route.params;
   return (
     <TeamGate key={teamId} teamId={teamId}>
       <TeamSubscriptions />
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
-        <Stack.Screen name="Home" component={HomeTabs} />
-        <Stack.Screen name="PlayerDetail" component={PlayerDetailScreen} />
-        <Stack.Screen name="EditPlayer" component={EditPlayerScreen} />
-        <Stack.Screen name="AddPlayer" component={AddPlayerScreen} />
-        <Stack.Screen name="DrillEditor" component={DrillEditorScreen} />
-        <Stack.Screen name="WorkoutEditor" component={WorkoutEditorScreen} />
-        <Stack.Screen name="Assign" component={AssignScreen} />
-        <Stack.Screen name="AssignmentDetail" component={AssignmentDetailScreen} />
-        <Stack.Screen name="Result" component={ResultScreen} />
-        <Stack.Screen name="TeamSettings" component={TeamSettingsScreen} />
-        <Stack.Screen name="RenameTeam" component={RenameTeamScreen} />
-      </Stack.Navigator>
+      <TeamStack />
     </TeamGate>
   );
 }
