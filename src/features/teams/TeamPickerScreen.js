@@ -17,7 +17,6 @@ import { useEmailVerification } from '../auth/useEmailVerification.js';
 import { ReceivedInvites } from './components/ReceivedInvites.js';
 import { TeamRow } from './components/TeamRow.js';
 import { useMemberships } from './services.js';
-import { openTeam } from './teamNavigation.js';
 
 const NOTICES = new Map([
   ['no-access', { tone: 'danger', icon: Lock, title: 'No access', message: MESSAGES.noAccess }],
@@ -40,7 +39,7 @@ export function TeamPickerScreen({ navigation, route }) {
             <TeamRow
               key={membership.id}
               membership={membership}
-              onPress={() => openTeam(navigation, membership.teamId)}
+              onPress={() => navigation.navigate('Team', { teamId: membership.teamId })}
             />
           ))}
         </YStack>
