@@ -18,6 +18,7 @@ import { DueFields } from './components/DueFields.js';
 import { ItemField } from './components/ItemField.js';
 import { PlayersField } from './components/PlayersField.js';
 import { createAssignments } from './services.js';
+import { useSelectedDay } from './useSelectedDay.js';
 
 const NO_PLAYERS_STATE = {
   icon: Users,
@@ -40,11 +41,12 @@ function findItem(library, itemId) {
   return { drills: [drill] };
 }
 
-export function AssignScreen({ navigation, route }) {
+export function AssignScreen({ navigation }) {
   const { sync } = useSession();
   const { teamId } = useTeam();
   const library = useLibrary();
   const roster = useRoster();
+  const selectedDay = useSelectedDay();
 
   function saveAssignments(values) {
     const playerIds = values.playerIds ?? roster.currentEntries.map((entry) => entry.playerId);
@@ -54,7 +56,7 @@ export function AssignScreen({ navigation, route }) {
 
   const form = useSchemaForm({
     schema: assignFormSchema,
-    defaultValues: getAssignFormDefaults(route.params?.day),
+    defaultValues: getAssignFormDefaults(selectedDay),
     onSubmit: saveAssignments,
     isSingleUse: true,
   });

@@ -1,4 +1,4 @@
-import { getDay, isDay } from 'arcbook-functions/domain/days.js';
+import { getDay } from 'arcbook-functions/domain/days.js';
 import { groupBy } from 'arcbook-functions/domain/groupBy.js';
 import Plus from 'lucide-react-native/icons/plus';
 import { Button } from '../../components/Button.js';
@@ -8,10 +8,11 @@ import { WeekAgenda } from './components/WeekAgenda.js';
 import { WeekNavigation } from './components/WeekNavigation.js';
 import { WeekStrip } from './components/WeekStrip.js';
 import { useWeekAssignments } from './services.js';
+import { useSelectedDay } from './useSelectedDay.js';
 
-export function ScheduleScreen({ navigation, route }) {
+export function ScheduleScreen({ navigation }) {
   const today = useToday();
-  const selectedDay = isDay(route.params?.day) ? route.params.day : today;
+  const selectedDay = useSelectedDay();
   const { status, assignments, week } = useWeekAssignments(selectedDay);
   const assignmentsByDay = groupBy(assignments, (assignment) => getDay(assignment.dueAt));
   const selectDay = (day) => navigation.setParams({ day });

@@ -1,4 +1,4 @@
-import { addDays, getDay, isDay } from 'arcbook-functions/domain/days.js';
+import { addDays, getDay } from 'arcbook-functions/domain/days.js';
 import { REPEATS } from 'arcbook-functions/domain/enums.js';
 import { createIntegerField } from 'arcbook-functions/domain/fields.js';
 import { LIMITS } from 'arcbook-functions/domain/limits.js';
@@ -39,8 +39,8 @@ export const assignFormSchema = z.pipe(
 /** Starts on `requestedDay`, or on the first day whose default time is still ahead. */
 export function getAssignFormDefaults(requestedDay) {
   const today = getDay(Date.now());
-  const day = [requestedDay, today, addDays(today, 1)].find(
-    (candidate) => isDay(candidate) && isInFuture({ day: candidate, time: DEFAULT_TIME }),
+  const day = [requestedDay, today, addDays(today, 1)].find((candidate) =>
+    isInFuture({ day: candidate, time: DEFAULT_TIME }),
   );
   return {
     itemId: null,
