@@ -19,7 +19,7 @@ function RefusedEditCard({ entry: { edit, label, refusal } }) {
         {refusal}
       </Body>
       {typedText ? (
-        <Body isProportional tone="secondary" userSelect="text">
+        <Body isProportional tone="secondary" style={{ userSelect: 'text' }}>
           {typedText}
         </Body>
       ) : null}

@@ -22,7 +22,7 @@ export function SentInviteCard({ invite }) {
     <Card paddingBottom="$1">
       <CardTitle isProportional>{invite.email}</CardTitle>
       <Note>Invite pending. Arcbook doesn’t email them, so pass this on:</Note>
-      <Body isProportional userSelect="text">
+      <Body isProportional style={{ userSelect: 'text' }}>
         {message}
       </Body>
       <InlineError message={revocation.error ?? sharing.error} />
