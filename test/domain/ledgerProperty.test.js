@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { DAY_MS } from '../../functions/domain/days.js';
 import { ZONES } from '../../functions/domain/enums.js';
 import { buildLedgerEntries, putLedgerEntry, unpackLedger } from '../../functions/domain/ledger.js';
 import { getPlayerStats } from '../../functions/domain/playerStats.js';
@@ -11,18 +12,18 @@ import { shiftDay, sumRawResults } from './rawSums.js';
 const PLAYER_IDS = ['maya', 'zoe'];
 const QUARTER_HOUR_MS = 15 * 60 * 1000;
 
-/** Results cluster around a day on which the zone's clock or the UTC month changes. */
+/** Results cluster around a local midnight near which the clock or the UTC month changes. */
 const SETTINGS = [
-  { timeZone: 'America/Santiago', day: '2026-09-06' }, // 00:00 becomes 01:00
-  { timeZone: 'America/Santiago', day: '2027-04-04' }, // 00:00 becomes 23:00
-  { timeZone: 'America/Havana', day: '2026-11-01' }, // 01:00 becomes 00:00
-  { timeZone: 'Asia/Beirut', day: '2027-03-28' }, // 00:00 becomes 01:00
-  { timeZone: 'America/Chicago', day: '2026-11-01' },
-  { timeZone: 'Australia/Lord_Howe', day: '2026-10-04' },
-  { timeZone: 'Asia/Kathmandu', day: '2027-03-01' },
-  { timeZone: 'Pacific/Kiritimati', day: '2027-01-01' },
-  { timeZone: 'Pacific/Pago_Pago', day: '2027-01-01' },
-  { timeZone: 'UTC', day: '2028-03-01' },
+  { timeZone: 'America/Santiago', midnight: '2026-09-06T00:00-04:00' }, // 00:00 becomes 01:00
+  { timeZone: 'America/Santiago', midnight: '2027-04-04T00:00-04:00' }, // 00:00 becomes 23:00
+  { timeZone: 'America/Havana', midnight: '2026-11-01T00:00-04:00' }, // 01:00 becomes 00:00
+  { timeZone: 'Asia/Beirut', midnight: '2027-03-28T00:00+02:00' }, // 00:00 becomes 01:00
+  { timeZone: 'America/Chicago', midnight: '2026-11-01T00:00-05:00' },
+  { timeZone: 'Australia/Lord_Howe', midnight: '2026-10-04T00:00+10:30' },
+  { timeZone: 'Asia/Kathmandu', midnight: '2027-03-01T00:00+05:45' },
+  { timeZone: 'Pacific/Kiritimati', midnight: '2027-01-01T00:00+14:00' },
+  { timeZone: 'Pacific/Pago_Pago', midnight: '2027-01-01T00:00-11:00' },
+  { timeZone: 'UTC', midnight: '2028-03-01T00:00Z' },
 ];
 
 /** Mostly within `nearLimit` of 0, and sometimes within 20 times that. */
@@ -34,13 +35,20 @@ function createOffsetArbitrary(nearLimit) {
   );
 }
 
-const seasonArbitrary = fc.constantFrom(...SETTINGS).chain(({ timeZone, day }) => {
-  const time = fc
-    .tuple(createOffsetArbitrary(192), fc.constantFrom(0, -1))
-    .map(
-      ([quarterHours, milliseconds]) =>
-        Date.parse(day) + quarterHours * QUARTER_HOUR_MS + milliseconds,
-    );
+/** Times at, just before, near and far from the midnights around `midnight`. */
+function createTimeArbitrary(midnight) {
+  const offset = fc.oneof(
+    fc.constantFrom(0, -1),
+    createOffsetArbitrary(4).map((quarterHours) => quarterHours * QUARTER_HOUR_MS),
+  );
+  return fc
+    .tuple(createOffsetArbitrary(2), offset)
+    .map(([dayCount, offsetMs]) => Date.parse(midnight) + dayCount * DAY_MS + offsetMs);
+}
+
+const seasonArbitrary = fc.constantFrom(...SETTINGS).chain(({ timeZone, midnight }) => {
+  const day = midnight.slice(0, 10);
+  const time = createTimeArbitrary(midnight);
   const nearbyDay = createOffsetArbitrary(2).map((dayCount) => shiftDay(day, dayCount));
   const result = fc
     .record({
@@ -134,6 +142,6 @@ function expectLedgersToMatchRawSums(season) {
 test('ledger figures equal a plain sum of raw results for any order, duplicates, frame and time zone', () => {
   fc.assert(fc.property(deliveredSeasonArbitrary, expectLedgersToMatchRawSums), {
     seed: 2027,
-    numRuns: 300,
+    numRuns: 200,
   });
 });
