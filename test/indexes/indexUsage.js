@@ -16,17 +16,22 @@ export async function fetchUsedIndexes(projectId) {
   }));
 }
 
+/** Times end in "At". Soft-delete times are left out, since queries compare them only with null. */
+function isRangeField(fieldPath) {
+  return fieldPath.endsWith('At') && !['removedAt', 'deletedAt'].includes(fieldPath);
+}
+
 /**
  * Firestore serves an equality-only query from single-field indexes, but the emulator reports it
  * like any other, without operators. It lists equality fields alphabetically and then the range or
- * sort field, so that field shows by its position, its direction or its name: times end in "At".
+ * sort field, so that field shows by its position, its direction or its name.
  */
 function isCompositeIndexRequired({ fields }) {
   if (fields.length < 2) return false;
   const fieldPaths = fields.map(({ fieldPath }) => fieldPath);
   const isAlphabetical = fieldPaths.join() === fieldPaths.toSorted().join();
   const hasDescendingField = fields.some(({ order }) => order === 'DESCENDING');
-  return !isAlphabetical || hasDescendingField || fieldPaths.at(-1).endsWith('At');
+  return !isAlphabetical || hasDescendingField || isRangeField(fieldPaths.at(-1));
 }
 
 function getIndexKey({ collectionGroup, queryScope, fields }) {
