@@ -47,8 +47,9 @@ function createPhoneProject(platform) {
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
+      '/node_modules/@firebase/firestore/',
     ],
-    // Firestore's react-native build needs the native XMLHttpRequest.
+    // Uses Firestore's Node build, since its react-native build needs the native XMLHttpRequest.
     moduleNameMapper: { '^@firebase/firestore$': require.resolve('@firebase/firestore') },
     setupFilesAfterEnv: [EMULATOR_SETUP_FILE, '<rootDir>/test/support/setUpScreenTests.js'],
   };

@@ -21,6 +21,12 @@ test('signing in opens Team Picker', async () => {
   expect(await screen.findByText('Create your first team')).toBeVisible();
 });
 
+test('the Next key keeps the keyboard open', async () => {
+  launchApp();
+
+  expect(await screen.findByLabelText('Email')).toHaveProp('submitBehavior', 'submit');
+});
+
 test('signing up creates the profile with the typed name', async () => {
   launchApp();
 

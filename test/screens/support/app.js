@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup, render, screen } from '@testing-library/react-native';
+import { cleanupAsync, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { deleteApp, getApps } from 'firebase/app';
 import { getAuth, signInWithEmailAndPassword, signOut } from 'firebase/auth';
@@ -44,7 +44,7 @@ export async function disconnectFirestore() {
 
 /** Signs out, which stops the session's listeners and timers, and releases Firebase. */
 export async function closeApp() {
-  cleanup();
+  await cleanupAsync();
   for (const firebaseApp of getApps()) {
     await signOut(getAuth(firebaseApp));
     await waitUntil(() => getPreferences().account === null);
