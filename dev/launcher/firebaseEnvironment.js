@@ -1,12 +1,11 @@
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { OFFLINE_ENVIRONMENT } from './offlineEnvironment.js';
+import { createTemporaryDirectory } from './temporaryDirectory.js';
 
 /** Returns environment variables that give one run of the Firebase CLI its own state directory. */
 export async function createFirebaseEnvironment(lifecycle) {
-  const directory = await mkdtemp(path.join(tmpdir(), 'arcbook-'));
-  lifecycle.defer(() => rm(directory, { recursive: true, force: true }));
+  const directory = await createTemporaryDirectory(lifecycle);
 
   // The CLI downloads its message of the day unless its config holds a recent one.
   await mkdir(path.join(directory, 'configstore'));

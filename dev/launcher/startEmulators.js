@@ -11,19 +11,20 @@ import { ROOT_DIRECTORY } from './paths.js';
 import { assertEmulatorPortsAreFree } from './ports.js';
 import { assertPrerequisites } from './prerequisites.js';
 
+const EMULATOR_NAMES = ['auth', 'firestore', 'functions'];
 const KEEP_ALIVE_COMMAND = 'node dev/launcher/keepAlive.js';
 const LOG_FILE = `emulators-${SUITE_NAME}.log`;
 
 /**
- * Starts the Auth, Firestore and Functions emulators and resolves when they accept requests.
- * With `dataDirectory`, they import it on start and export to it on stop.
+ * Starts the emulators in `names`. Once they accept requests, resolves to a function that stops
+ * them early. With `dataDirectory`, they import it on start and export to it on stop.
  *
  * The CLI is detached and stopped by closing its standard input, never by a signal: a signal during
  * start-up exports incomplete data, and a repeated one skips the export and leaves Java running.
  */
 export async function startEmulators(
   lifecycle,
-  { configFile = `firebase.${SUITE_NAME}.json`, dataDirectory } = {},
+  { configFile = `firebase.${SUITE_NAME}.json`, dataDirectory, names = EMULATOR_NAMES } = {},
 ) {
   const env = await createFirebaseEnvironment(lifecycle);
   await assertPrerequisites(env);
@@ -36,15 +37,21 @@ export async function startEmulators(
   console.log(`Starting the Firebase emulators (full output in ${LOG_FILE})…`);
   const cli = execa(
     'firebase',
-    ['emulators:exec', KEEP_ALIVE_COMMAND, '--only', 'auth,firestore,functions', ...flags],
+    ['emulators:exec', KEEP_ALIVE_COMMAND, '--only', names.join(), ...flags],
     { cwd: ROOT_DIRECTORY, env, detached: true, all: true, buffer: false, reject: false },
   );
-  cli.then(() => lifecycle.fail(new CommandError(`The emulators exited: see ${LOG_FILE}.`)));
-  lifecycle.defer(async () => {
-    console.log('Stopping the emulators…');
+  let isStopping = false;
+  cli.then(() => {
+    if (!isStopping) lifecycle.fail(new CommandError(`The emulators exited: see ${LOG_FILE}.`));
+  });
+
+  async function stopEmulators() {
+    if (!isStopping) console.log('Stopping the emulators…');
+    isStopping = true;
     cli.stdin.end();
     await cli;
-  });
+  }
+  lifecycle.defer(stopEmulators);
 
   cli.all.pipe(createWriteStream(path.join(ROOT_DIRECTORY, LOG_FILE)));
   const ready = new Promise((resolve) => {
@@ -57,4 +64,5 @@ export async function startEmulators(
 
   await Promise.race([ready, waitForStop(lifecycle)]);
   lifecycle.signal.throwIfAborted();
+  return stopEmulators;
 }

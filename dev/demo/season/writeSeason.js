@@ -6,11 +6,13 @@ import { buildAssignmentWrites, buildLedgerWrites } from './assignmentWrites.js'
 import { buildTeamWrites } from './teamWrites.js';
 
 const BATCH_SIZE = 500;
+// A full ledger is about 150 kB, and the emulator rejects a commit over 4 MB.
+const LEDGER_BATCH_SIZE = 20;
 
-async function commitWrites(writes) {
-  for (let start = 0; start < writes.length; start += BATCH_SIZE) {
+async function commitWrites(writes, batchSize = BATCH_SIZE) {
+  for (let start = 0; start < writes.length; start += batchSize) {
     const batch = db.batch();
-    addWrites(batch, writes.slice(start, start + BATCH_SIZE), {
+    addWrites(batch, writes.slice(start, start + batchSize), {
       getReference: (collection, id) => db.collection(collection).doc(id),
       increment: (amount) => FieldValue.increment(amount),
     });
@@ -38,6 +40,6 @@ export async function writeSeason(season) {
   await commitWrites([
     ...buildTeamWrites(season, ledgerMonths),
     ...assignments.flatMap((assignment) => buildAssignmentWrites(season, assignment)),
-    ...ledgerWrites,
   ]);
+  await commitWrites(ledgerWrites, LEDGER_BATCH_SIZE);
 }
