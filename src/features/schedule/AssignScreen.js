@@ -2,6 +2,7 @@ import { buildAssignmentContent } from 'arcbook-functions/domain/assignmentConte
 import { getDueTimes } from 'arcbook-functions/domain/repeats.js';
 import Target from 'lucide-react-native/icons/target';
 import Users from 'lucide-react-native/icons/users';
+import { useRef } from 'react';
 import { EditorScreen } from '../../components/EditorScreen.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { QueryFallbackScreen } from '../../components/QueryFallbackScreen.js';
@@ -47,6 +48,7 @@ export function AssignScreen({ navigation }) {
   const library = useLibrary();
   const roster = useRoster();
   const selectedDay = useSelectedDay();
+  const scrollRef = useRef(null);
 
   function saveAssignments(values) {
     const playerIds = values.playerIds ?? roster.currentEntries.map((entry) => entry.playerId);
@@ -78,10 +80,16 @@ export function AssignScreen({ navigation }) {
     navigation.popTo('Home', { screen: 'Schedule', params: { day: form.getValues('day') } });
 
   return (
-    <EditorScreen title="Assign" form={form} saveLabel="Assign" onExit={showInSchedule}>
-      <ItemField control={form.control} />
-      <DueFields control={form.control} />
-      <PlayersField control={form.control} entries={roster.currentEntries} />
+    <EditorScreen
+      title="Assign"
+      form={form}
+      saveLabel="Assign"
+      scrollRef={scrollRef}
+      onExit={showInSchedule}
+    >
+      <ItemField control={form.control} scrollRef={scrollRef} />
+      <DueFields control={form.control} scrollRef={scrollRef} />
+      <PlayersField control={form.control} scrollRef={scrollRef} entries={roster.currentEntries} />
     </EditorScreen>
   );
 }

@@ -9,6 +9,7 @@ import {
   getHeading,
   getRadio,
   getRow,
+  getText,
 } from '../support/locators.js';
 import { openTeamScreen } from '../support/session.js';
 import { expect, test } from '../support/test.js';
@@ -55,4 +56,20 @@ test('a due time that has passed is refused inline', async ({ page, team }) => {
   await getButton(page, 'Assign').tap();
 
   await expect(page.getByRole('alert')).toHaveText('Choose a due time that hasn’t passed.');
+});
+
+test('an invalid field outside the viewport scrolls into it', async ({ page, team }) => {
+  await addRosterPlayer(team);
+  await createDrill(team);
+  await page.setViewportSize({ width: 320, height: 480 });
+  await openTeamScreen(page, team, 'assign');
+  await getRadio(page, 'Choose players').tap();
+  await getCheckbox(page, 'Maya Chen').scrollIntoViewIfNeeded();
+
+  await getButton(page, 'Assign').tap();
+  await expect(getText(page, 'Choose a workout or a drill.')).toBeInViewport({ ratio: 1 });
+
+  await chooseAssignedItem(page, 'Elbow jumpers');
+  await getButton(page, 'Assign').tap();
+  await expect(getText(page, 'Choose at least one player.')).toBeInViewport({ ratio: 1 });
 });

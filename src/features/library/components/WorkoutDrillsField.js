@@ -8,6 +8,7 @@ import { YStack } from 'tamagui';
 import { Button } from '../../../components/Button.js';
 import { InlineError } from '../../../components/InlineError.js';
 import { ListHeader } from '../../../components/ListHeader.js';
+import { useScrollToError } from '../../../hooks/useScrollToError.js';
 import { useSession } from '../../../hooks/useSession.js';
 import { space } from '../../../theme/tokens.js';
 import { describeVolume } from '../descriptions.js';
@@ -21,6 +22,7 @@ export function WorkoutDrillsField({ control, scrollRef }) {
   const { sync } = useSession();
   const { getDrills } = useLibrary();
   const { field, fieldState } = useController({ control, name: 'drillIds' });
+  const handleLayout = useScrollToError(field, scrollRef);
   // A drill can be listed twice, so each listing has a key of its own.
   const createItem = (drill) => ({ key: sync.createId(), drill });
   const [items, setItems] = useState(() => getDrills(field.value).map(createItem));
@@ -45,7 +47,7 @@ export function WorkoutDrillsField({ control, scrollRef }) {
   }
 
   return (
-    <YStack gap="$2">
+    <YStack gap="$2" onLayout={handleLayout}>
       <ListHeader
         title="Drills"
         detail={

@@ -6,22 +6,24 @@ import { FormChoiceGroup } from '../../../components/FormChoiceGroup.js';
 import { FormTextField } from '../../../components/FormTextField.js';
 import { InlineError } from '../../../components/InlineError.js';
 import { TimeField } from '../../../components/TimeField.js';
+import { useScrollToError } from '../../../hooks/useScrollToError.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { toOptions } from '../../../lib/labels.js';
 
 const REPEAT_OPTIONS = toOptions({ none: 'None', daily: 'Daily', weekly: 'Weekly' });
 
 /** Edits the form fields `day`, `time`, `repeat` and `occurrenceCount`. */
-export function DueFields({ control }) {
+export function DueFields({ control, scrollRef }) {
   const today = useToday();
   const day = useController({ control, name: 'day' });
   // The error for a past due time is on `day`, so a new time revalidates that field.
   const time = useController({ control, name: 'time', rules: { deps: 'day' } });
   const repeat = useWatch({ control, name: 'repeat' });
+  const handleLayout = useScrollToError(day.field, scrollRef);
 
   return (
     <>
-      <YStack gap="$1.5">
+      <YStack gap="$1.5" onLayout={handleLayout}>
         <XStack gap="$2">
           <DateField
             label="Due date"

@@ -5,13 +5,15 @@ import { ListRow } from '../../../components/ListRow.js';
 import { PickerField } from '../../../components/PickerField.js';
 import { Section } from '../../../components/Section.js';
 import { Sheet } from '../../../components/Sheet.js';
+import { useScrollToError } from '../../../hooks/useScrollToError.js';
 import { describeDrill, describeVolume } from '../../library/descriptions.js';
 import { useLibrary } from '../../library/services.js';
 
 /** Edits the form field `itemId`: the workout or drill to assign. */
-export function ItemField({ control }) {
+export function ItemField({ control, scrollRef }) {
   const { workouts, drills, getItemName, getDrills } = useLibrary();
   const { field, fieldState } = useController({ control, name: 'itemId' });
+  const handleLayout = useScrollToError(field, scrollRef);
   const [isOpen, setIsOpen] = useState(false);
 
   function selectItem(itemId) {
@@ -40,6 +42,7 @@ export function ItemField({ control }) {
         icon={ChevronDown}
         error={fieldState.error?.message}
         onPress={() => setIsOpen(true)}
+        onLayout={handleLayout}
       />
       <Sheet isOpen={isOpen} title="Workout or drill" onClose={() => setIsOpen(false)}>
         {workouts.length > 0 ? (
