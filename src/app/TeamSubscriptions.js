@@ -4,12 +4,14 @@ import { useTeamLedgers } from '../features/results/services.js';
 import { DEFAULT_FRAME, useFrameRange } from '../features/results/useTimeFrame.js';
 import { useRoster } from '../features/roster/services.js';
 import { useActiveAssignments, useWeekAssignments } from '../features/schedule/services.js';
+import { useTeamCoaches } from '../features/teams/services.js';
 import { useToday } from '../hooks/useToday.js';
 
-/** Keeps each tab's default data live, so that a tab not yet opened also works offline. */
+/** Keeps the team's lists live, so that a screen not yet opened also works offline. */
 export function TeamSubscriptions() {
   const today = useToday();
   useRoster();
+  useTeamCoaches();
   useLibrary();
   useActiveAssignments();
   useWeekAssignments(today);

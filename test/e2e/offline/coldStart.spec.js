@@ -4,6 +4,7 @@ import { addRosterPlayer, createDrill } from '../../support/fixtures/teams.js';
 import { renameLibraryItem } from '../support/actions.js';
 import { getDateDaysAgo } from '../support/days.js';
 import {
+  getButton,
   getFieldGoalFigure,
   getHeading,
   getRadio,
@@ -26,6 +27,7 @@ test.beforeEach(async ({ page, team }) => {
   await openTeamScreen(page, team, 'feed');
   await waitForStoredQueries(page, [
     'feedEvents',
+    'teamCoaches',
     'rosterEntries',
     'drills',
     'workouts',
@@ -46,6 +48,10 @@ test('lists and stats show from the cache, also those never opened', async ({ pa
   await getTab(page, 'Workouts').tap();
   await getRadio(page, 'Drills').tap();
   await expect(getRow(page, 'Elbow jumpers')).toBeVisible();
+
+  await getButton(page, 'Team settings').tap();
+  await expect(getText(page, 'Dana Whitfield')).toBeVisible();
+  await getButton(page, 'Back').tap();
 
   await getTab(page, 'Stats').tap();
   await getRow(page, 'Maya Chen; FG% 70.0').tap();
