@@ -1,6 +1,6 @@
 import { db } from '../../../dev/emulators/admin.js';
-import { createInvite } from '../../../functions/teams/invites.js';
-import { createCoach, createUniqueEmail } from '../../support/fixtures/accounts.js';
+import { createCoach } from '../../support/fixtures/accounts.js';
+import { inviteEmail } from '../../support/fixtures/invites.js';
 import { addAssistant } from '../../support/fixtures/teams.js';
 import {
   expectAccessible,
@@ -28,7 +28,7 @@ test('the signed-out screens pass axe', async ({ page }) => {
 test('the screens of a new coach pass axe', async ({ page, team }) => {
   const coach = await createCoach();
   await db.doc(`coaches/${coach.id}`).delete();
-  await createInvite(db, team.head, { teamId: team.id, email: coach.email });
+  await inviteEmail(team, coach.email);
   await openApp(page, coach);
   await expectAccessible(page, 'Welcome, coach');
 
@@ -41,7 +41,7 @@ test('the screens of a new coach pass axe', async ({ page, team }) => {
 
 test('Feed and Team Settings pass axe', async ({ page, team }) => {
   await addAssistant(team);
-  await createInvite(db, team.head, { teamId: team.id, email: createUniqueEmail() });
+  await inviteEmail(team);
   await openTeamScreen(page, team, 'feed');
   await expectAccessible(page, 'Activity');
   await expectAccessibleDialog(getButton(page, 'Varsity, switch team'), 'Switch team');

@@ -1,7 +1,6 @@
-import { db } from '../../../dev/emulators/admin.js';
 import { findLatestMailedLink } from '../../../dev/emulators/mailedLinks.js';
-import { createInvite } from '../../../functions/teams/invites.js';
 import { createCoach, createUniqueEmail } from '../../support/fixtures/accounts.js';
+import { inviteEmail } from '../../support/fixtures/invites.js';
 import { findRecords, getRecord } from '../../support/fixtures/records.js';
 import { submitInvite } from '../support/actions.js';
 import { getButton, getRow, getText } from '../support/locators.js';
@@ -33,7 +32,7 @@ test('an invited coach verifies their email and accepts', async ({
 
 test('a declined invite disappears and grants no access', async ({ page, team }) => {
   const invitee = await createCoach();
-  await createInvite(db, team.head, { teamId: team.id, email: invitee.email });
+  await inviteEmail(team, invitee.email);
   await openApp(page, invitee);
 
   await getButton(page, 'Decline').tap();
@@ -44,7 +43,7 @@ test('a declined invite disappears and grants no access', async ({ page, team })
 
 test('the head coach revokes a pending invite', async ({ page, team }) => {
   const email = createUniqueEmail();
-  const { inviteId } = await createInvite(db, team.head, { teamId: team.id, email });
+  const { inviteId } = await inviteEmail(team, email);
   await openTeamScreen(page, team, 'settings');
 
   await getButton(page, `Revoke invite for ${email}`).tap();

@@ -1,6 +1,6 @@
 import { db } from '../../../dev/emulators/admin.js';
-import { createInvite } from '../../../functions/teams/invites.js';
 import { revokeAssistant } from '../../../functions/teams/revokeAssistant.js';
+import { inviteEmail } from '../../support/fixtures/invites.js';
 import { addAssistant, addRosterPlayer } from '../../support/fixtures/teams.js';
 import { getButton, getField, getHeading, getRow } from '../support/locators.js';
 import { openTeamScreen } from '../support/session.js';
@@ -51,7 +51,7 @@ test('an assistant who is invited again opens the team without a reload', async 
   await openTeamScreen(page, team, 'feed', assistant);
   await expect(getHeading(page, 'Activity')).toBeVisible();
   await revokeAssistant(db, team.head, { teamId: team.id, coachId: assistant.id });
-  await createInvite(db, team.head, { teamId: team.id, email: assistant.email });
+  await inviteEmail(team, assistant.email);
 
   await getButton(page, 'Accept').tap();
   await getRow(page, 'Varsity Assistant').tap();
