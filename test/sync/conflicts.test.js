@@ -45,6 +45,23 @@ test.each([
   },
 );
 
+test('simultaneous saves end with one whole version and one winner', async () => {
+  const { drill, workout } = library;
+  const devices = await Promise.all(['head', 'assistant'].map(startCoachDevice));
+  const saves = [2, 4].map((count) => ({
+    name: `${count} drills`,
+    drillIds: Array(count).fill(drill.id),
+  }));
+
+  await Promise.all(devices.map((device, index) => editItem(device, workout, saves[index])));
+  await Promise.all(devices.map((device) => device.waitForOutbox()));
+
+  const winningSaves = saves.filter((_, index) => devices[index].conflicts[0]?.didWin);
+  expect(winningSaves).toHaveLength(1);
+  expect(await getRecord('workouts', workout.id)).toMatchObject({ ...winningSaves[0], version: 3 });
+  expect(await getItemDrillIds(workout.id)).toEqual(winningSaves[0].drillIds);
+});
+
 test('edits that are based on each other give no toast', async () => {
   const { workout, workoutsSpec } = library;
   const [head, assistant] = await Promise.all(['head', 'assistant'].map(startCoachDevice));

@@ -2,7 +2,7 @@ import { buildAssignmentContent } from '../../functions/domain/assignmentContent
 import { DAY_MS } from '../../functions/domain/days.js';
 import { saveLibraryItem } from '../../src/features/library/services.js';
 import { createAssignments } from '../../src/features/schedule/services.js';
-import { findRecords, getRecord, waitUntil } from '../support/fixtures/records.js';
+import { findRecords, getRecord } from '../support/fixtures/records.js';
 import { addRosterPlayer, createTeam, DRILL_FIELDS } from '../support/fixtures/teams.js';
 import { startDevice } from './support/devices.js';
 import { createTeamWithLibrary, editItem, getItemDrillIds } from './support/library.js';
@@ -85,7 +85,7 @@ test('a drill, a workout using it and its assignment, all made offline, sync in 
   expect(await getRecord('drills', drill.id)).toMatchObject(DRILL_FIELDS);
   expect(await getItemDrillIds(workout.id)).toEqual([drill.id]);
   expect(await findRecords('assignments', { teamId })).toMatchObject([content]);
-  await waitUntil(() => device.getRecords(assignmentsSpec)[0]?.hasTargets);
+  await device.waitForSnapshot(() => device.getRecords(assignmentsSpec)[0]?.hasTargets);
   const targets = await findRecords('assignmentTargets', { teamId });
   expect(targets).toMatchObject([{ playerId: player.id, status: 'pending' }]);
 });

@@ -1,7 +1,7 @@
 import { db } from '../../dev/emulators/admin.js';
 import { MESSAGES } from '../../functions/domain/messages.js';
 import { revokeAssistant } from '../../functions/teams/revokeAssistant.js';
-import { getRecord, waitUntil } from '../support/fixtures/records.js';
+import { getRecord } from '../support/fixtures/records.js';
 import { createDrill, createTeam } from '../support/fixtures/teams.js';
 import { startDevice } from './support/devices.js';
 import { createTeamWithLibrary, editItem } from './support/library.js';
@@ -22,7 +22,7 @@ function getDeviceContents() {
 }
 
 async function expectTeamPurged() {
-  await waitUntil(() => device.getRecords(device.sync.membershipsSpec).length === 1);
+  await device.waitUntil(() => device.getRecords(device.sync.membershipsSpec).length === 1);
   for (const text of getDeviceContents()) {
     expect(text).not.toContain(library.team.id);
     expect(text).toContain(keptDrill.id);

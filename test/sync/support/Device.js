@@ -4,8 +4,8 @@ import { getQueryKey } from '../../../src/lib/sync/queries.js';
 import { openSyncClient } from '../../../src/lib/sync/syncClient.js';
 import { createDeferred } from '../../lib/support/deferred.js';
 import { createMemoryStorage } from '../../lib/support/memoryStorage.js';
-import { waitUntil } from '../../support/fixtures/records.js';
 import { connectProxiedClient } from './proxiedClient.js';
+import { waitWithRecovery } from './waitWithRecovery.js';
 
 /**
  * One coach's phone: the real sync client, with storage that outlives a restart and a connection
@@ -58,7 +58,7 @@ export class Device {
     const removeItem = jest.fn(() => createDeferred().promise);
     this.outboxStorage.removeItem = removeItem;
     await submitEdit();
-    await waitUntil(() => removeItem.mock.calls.length > 0);
+    await this.waitUntil(() => removeItem.mock.calls.length > 0);
     await this.restart();
   }
 
@@ -86,7 +86,7 @@ export class Device {
   }
 
   waitForConnectionState() {
-    return waitUntil(() => {
+    return this.waitUntil(() => {
       const { isOffline, hasSyncedMemberships } = this.sync.connectionStore.getState();
       return this.isConnected ? hasSyncedMemberships && !isOffline : isOffline;
     });
@@ -98,7 +98,7 @@ export class Device {
 
   /** Resolves once every edit has been committed or refused. */
   waitForOutbox() {
-    return waitUntil(() => this.getOutboxEntries().every((entry) => entry.refusal));
+    return this.waitUntil(() => this.getOutboxEntries().every((entry) => entry.refusal));
   }
 
   getQueryState(spec) {
@@ -111,8 +111,20 @@ export class Device {
     return applyPendingEdits(this.getQueryState(spec)?.records ?? [], spec, edits);
   }
 
+  /** Reconnects only a stream that has failed, so a listener that misses an update times out. */
+  waitUntil(getValue) {
+    return waitWithRecovery(getValue, this.sync.reconnectIfOffline);
+  }
+
+  /** For a commit that can overlap the start of this device's listeners. */
+  waitForSnapshot(getValue) {
+    return waitWithRecovery(getValue, this.sync.reconnect);
+  }
+
   /** Resolves to the record of `spec` named `name` once a server snapshot includes it. */
   waitForRecord(spec, name) {
-    return waitUntil(() => this.getQueryState(spec)?.records?.find((item) => item.name === name));
+    return this.waitForSnapshot(() =>
+      this.getQueryState(spec)?.records?.find((item) => item.name === name),
+    );
   }
 }

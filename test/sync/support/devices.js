@@ -1,6 +1,10 @@
 import { disconnectAdmin } from '../../../dev/emulators/admin.js';
-import { waitUntil } from '../../support/fixtures/records.js';
 import { Device } from './Device.js';
+
+/**
+ * Run these tests in band. When any listener disconnects during a commit, the Firestore emulator
+ * applies the commit, reports it as failed and drops its triggers, which breaks a parallel test.
+ */
 
 const runningDevices = [];
 
@@ -12,6 +16,6 @@ export async function startDevice(coach, specs = []) {
   const device = new Device(coach, specs);
   runningDevices.push(device);
   await device.launch();
-  await waitUntil(() => specs.every((spec) => device.getQueryState(spec)));
+  await device.waitUntil(() => specs.every((spec) => device.getQueryState(spec)));
   return device;
 }
