@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup.js';
 import '../screens/support/nativeModules.js';
+import '../screens/support/network.js';
 import { format } from 'node:util';
 import { configure } from '@testing-library/react-native';
 import { setLogLevel } from 'firebase/firestore';

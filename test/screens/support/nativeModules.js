@@ -1,9 +1,5 @@
 // Replaces the native modules that jest-expo leaves out or leaves without behavior.
-import { runInThisContext } from 'node:vm';
 import { ScrollView } from 'react-native';
-
-// jest-expo installs Expo's fetch over a native module that sends nothing.
-globalThis.fetch = runInThisContext('fetch');
 
 // Reanimated observes a scroll view through its native tag.
 ScrollView.prototype.getScrollableNode.mockReturnValue(1);
