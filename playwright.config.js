@@ -8,17 +8,34 @@ const APP_URL = process.env.ARCBOOK_APP_URL;
 process.env.ARCBOOK_EMULATORS ??= APP_URL ? 'dev' : 'test';
 
 const webServer = {
-  command: `node test/support/exportDevEntry.js && sirv build/web --single --quiet --host 127.0.0.1 --port ${SERVER_PORT}`,
+  command: `node test/support/exportDevEntry.js && sirv dev/build/web --single --quiet --host 127.0.0.1 --port ${SERVER_PORT}`,
   url: `http://127.0.0.1:${SERVER_PORT}`,
   timeout: 600_000,
 };
+
+// Chromium otherwise renders its address bar pop-ups for each context, which doubles a page load's
+// CPU time. The flag replaces Playwright's own, so the entries that these tests rely on follow.
+const DISABLED_FEATURES = [
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
 
 export default defineConfig({
   testDir: 'test/e2e',
   testMatch: '*.spec.js',
   reporter: 'list',
   workers: 2,
-  fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 30_000 },
@@ -34,6 +51,8 @@ export default defineConfig({
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
       args: [
         '--disable-background-networking',
+        `--disable-features=${DISABLED_FEATURES.join()}`,
+        '--disable-gpu',
         '--disable-quic',
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
       ],
