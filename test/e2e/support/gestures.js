@@ -1,4 +1,5 @@
 const MOVE_STEP_COUNT = 12;
+const REST_DURATION_MS = 200;
 
 /** Returns the viewport point at `widthFraction` across the element, halfway down it. */
 export async function getPoint(locator, widthFraction = 0.5) {
@@ -11,7 +12,9 @@ export async function getPoint(locator, widthFraction = 0.5) {
 export async function dragTouch(page, start, end) {
   const session = await page.context().newCDPSession(page);
   async function dispatchTouch(type, touchPoints) {
-    await session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    // Backdating the movement lifts a resting finger. After a fling, Chromium ignores the next tap.
+    const timestamp = (Date.now() - (type === 'touchEnd' ? 0 : REST_DURATION_MS)) / 1000;
+    await session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
     await page.evaluate(() => new Promise(requestAnimationFrame));
   }
 
