@@ -21,6 +21,17 @@ function getStatus(queryState, isOffline) {
   return isOffline ? 'unavailable' : 'loading';
 }
 
+/** A denial can arrive without the memberships snapshot that closes the team and purges its data. */
+function useMembershipRecheck(deniedTeamId) {
+  const { sync } = useSession();
+  useEffect(() => {
+    if (!deniedTeamId) return;
+    sync.refreshQuery({ ...sync.membershipsSpec, teamId: deniedTeamId }).catch((error) => {
+      console.warn(`Membership recheck failed: teamId=${deniedTeamId}`, error);
+    });
+  }, [sync, deniedTeamId]);
+}
+
 /** Returns {status, records} over several query specs, without pending edits. */
 export function useServerRecords(specs) {
   const { liveQueries } = useSession().sync;
@@ -38,6 +49,7 @@ export function useServerRecords(specs) {
     useShallow((statesByKey) => keys.map((key) => statesByKey[key])),
   );
   const status = combineStatuses(...queryStates.map((state) => getStatus(state, isOffline)));
+  useMembershipRecheck(status === 'denied' ? specs[0].teamId : null);
   // Some of the queries alone would give a partial total, so there are no records until all load.
   const records = useMemo(
     () => (status === 'ready' ? queryStates.flatMap((state) => state.records) : NO_RECORDS),
