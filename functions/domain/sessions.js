@@ -2,6 +2,11 @@ import { isInRange } from './days.js';
 
 /** Sessions come from unpackLedger, and ranges from getFrameRange. */
 
+/** Returns the sessions of one workout or drill, or all of them without a `sourceId`. */
+export function filterBySource(sessions, sourceId) {
+  return sourceId ? sessions.filter((session) => session.sourceId === sourceId) : sessions;
+}
+
 export function selectResults(sessions, range) {
   const results = [];
   for (const session of sessions) {

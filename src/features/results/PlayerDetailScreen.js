@@ -1,6 +1,6 @@
 import Funnel from 'lucide-react-native/icons/funnel';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useRef, useState } from 'react';
 import { Banner } from '../../components/Banner.js';
 import { IconButton } from '../../components/IconButton.js';
 import { QueryFallback } from '../../components/QueryFallback.js';
@@ -12,10 +12,8 @@ import { useLibrary } from '../library/services.js';
 import { useRosterEntry } from '../roster/services.js';
 import { TrendCard } from './chart/TrendCard.js';
 import { HeadlineFigures } from './components/HeadlineFigures.js';
-import { ShotTypeSection } from './components/ShotTypeSection.js';
+import { PlayerBreakdown } from './components/PlayerBreakdown.js';
 import { TimeFrameSelector } from './components/TimeFrameSelector.js';
-import { WorkoutSection } from './components/WorkoutSection.js';
-import { ZoneSection } from './components/ZoneSection.js';
 import { usePlayerReport } from './usePlayerReport.js';
 import { useTimeFrame } from './useTimeFrame.js';
 
@@ -35,13 +33,18 @@ export function PlayerDetailScreen({ navigation, route }) {
   const report = usePlayerReport({ playerId, range, sourceId });
   const [metric, setMetric] = useState('fg');
   const scrollRef = useRef(null);
+  // The sections below the chart start off screen, so they render after the first paint.
+  const deferredReport = useDeferredValue(report, null);
+
+  const setSourceId = useCallback(
+    (workout) => {
+      navigation.setParams({ workout });
+      scrollRef.current.scrollTo({ y: 0 });
+    },
+    [navigation],
+  );
 
   if (!rosterEntry) return <QueryFallbackScreen title="Player" status={rosterStatus} />;
-
-  function setSourceId(workout) {
-    navigation.setParams({ workout });
-    scrollRef.current.scrollTo({ y: 0 });
-  }
 
   const editButton = (
     <IconButton
@@ -79,14 +82,10 @@ export function PlayerDetailScreen({ navigation, route }) {
             metric={metric}
             onSelect={setMetric}
           />
-          <TrendCard report={report} range={range} metric={metric} playerId={playerId} />
-          <ZoneSection zones={report.zones} teamZones={report.teamZones} />
-          <ShotTypeSection shotTypes={report.shotTypes} />
-          <WorkoutSection
-            rows={report.workoutRows}
-            selectedSourceId={sourceId}
-            onSelect={setSourceId}
-          />
+          <TrendCard report={report} metric={metric} playerId={playerId} />
+          {deferredReport?.status === 'ready' ? (
+            <PlayerBreakdown report={deferredReport} onSelectSource={setSourceId} />
+          ) : null}
         </>
       ) : (
         <QueryFallback status={report.status} />

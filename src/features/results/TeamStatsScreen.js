@@ -106,6 +106,8 @@ export function TeamStatsScreen({ navigation }) {
     <Screen hasTabBar isScrollable={false}>
       <SectionList
         stickySectionHeadersEnabled
+        initialNumToRender={8}
+        windowSize={3}
         sections={
           status === 'ready' ? [{ key: 'table', data: [total, ...currentRows, ...formerRows] }] : []
         }

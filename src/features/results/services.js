@@ -43,11 +43,11 @@ export function useTeamStats(rosterEntries, range) {
 }
 
 /**
- * Returns {status, sessions, hasFullHistory, teamSessions}.
+ * Returns {status, sessions, hasFullHistory, teamLedgers}.
  *
  * The player's own ledgers cover the season, and the team's cover `range`. Either source is enough
  * for the frame's figures, so a player opens at once from Roster or Team Stats, offline too.
- * `teamSessions` is null until the team's ledgers have loaded.
+ * `teamLedgers` is null until they have loaded.
  */
 export function usePlayerSessions(playerId, range) {
   const { teamId } = useTeam();
@@ -62,15 +62,11 @@ export function usePlayerSessions(playerId, range) {
     );
     return getSessions([...new Map(ledgers.map((ledger) => [ledger.id, ledger])).values()]);
   }, [playerId, playerLedgers.records, teamLedgers.records]);
-  const teamSessions = useMemo(
-    () => (hasTeamLedgers ? getSessions(teamLedgers.records) : null),
-    [hasTeamLedgers, teamLedgers.records],
-  );
 
   return {
     status: hasTeamLedgers ? 'ready' : playerLedgers.status,
     sessions,
     hasFullHistory: playerLedgers.status === 'ready',
-    teamSessions,
+    teamLedgers: hasTeamLedgers ? teamLedgers.records : null,
   };
 }

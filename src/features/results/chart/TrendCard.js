@@ -1,6 +1,6 @@
 import { getPercent } from 'arcbook-functions/domain/shooting.js';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { Path, Svg } from 'react-native-svg';
 import { XStack, YStack } from 'tamagui';
 import { Card } from '../../../components/Card.js';
@@ -10,7 +10,6 @@ import { SectionHeading } from '../../../components/Text.js';
 import { formatDay, formatDayRange } from '../../../lib/formatDates.js';
 import { describeTally, formatCount } from '../../../lib/formatText.js';
 import { METRIC_LABELS } from '../../../lib/labels.js';
-import { colors } from '../../../theme/tokens.js';
 import { getChartPoints } from './chartLayout.js';
 import { AVERAGE_LINE_STYLE } from './ChartSeries.js';
 import { DayReadout } from './DayReadout.js';
@@ -43,7 +42,8 @@ function AverageLegend({ averagePercent }) {
 }
 
 /** The chart of `metric` by day, with the selected day's figures and results beneath it. */
-export function TrendCard({ report, range, metric, playerId }) {
+export const TrendCard = memo(function TrendCard({ report, metric, playerId }) {
+  const { range } = report;
   const points = useMemo(() => getChartPoints(report.days, metric), [report.days, metric]);
   const [requestedDay, setRequestedDay] = useState(null);
 
@@ -97,4 +97,4 @@ export function TrendCard({ report, range, metric, playerId }) {
       <DayResults day={points[selectedIndex].day} sessions={report.sessions} playerId={playerId} />
     </Card>
   );
-}
+});

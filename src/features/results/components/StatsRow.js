@@ -3,7 +3,6 @@ import { XStack } from 'tamagui';
 import { Card } from '../../../components/Card.js';
 import { Note } from '../../../components/Note.js';
 import { Body } from '../../../components/Text.js';
-import { colors } from '../../../theme/tokens.js';
 import { STATS_COLUMNS } from './statsColumns.js';
 import { TableCell } from './TableCell.js';
 
@@ -38,7 +37,7 @@ export const StatsRow = memo(function StatsRow({ title, detail, row, sortedColum
             key={key}
             flex={flex}
             textAlign="left"
-            color={key === sortedColumn ? colors.cyan : colors.text}
+            tone={key === sortedColumn ? 'accent' : 'default'}
             {...getCell(row[key])}
           />
         ))}

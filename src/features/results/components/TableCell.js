@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { fontFamilies } from '../../../theme/fonts.js';
 import { colors } from '../../../theme/tokens.js';
 
-const MAX_UNBROKEN_DETAIL_LENGTH = 9;
+const MAX_UNBROKEN_LENGTH = 8;
 const MAX_FONT_SCALE = 1.3;
 
 const styles = StyleSheet.create({
@@ -13,17 +13,17 @@ const styles = StyleSheet.create({
     lineHeight: 20,
     fontVariant: ['tabular-nums'],
   },
-  detail: {
-    color: colors.textSecondary,
-    fontFamily: fontFamilies.regular,
-    fontSize: 11,
-    lineHeight: 14,
-  },
+  detail: { fontFamily: fontFamilies.regular, fontSize: 11, lineHeight: 14 },
+  default: { color: colors.text },
+  accent: { color: colors.cyan },
+  secondary: { color: colors.textSecondary },
+  left: { textAlign: 'left', paddingRight: 2 },
+  right: { textAlign: 'right' },
 });
 
 /** Lets a long made/attempted wrap at its slash instead of inside a number. */
-function allowBreak(detail) {
-  return detail.length > MAX_UNBROKEN_DETAIL_LENGTH ? detail.replace('/', '/\u200B') : detail;
+function insertBreakPoint(text) {
+  return text.length > MAX_UNBROKEN_LENGTH ? text.replace('/', '/\u200B') : text;
 }
 
 /** A `value` above an optional `detail`. Tables render hundreds, so it uses plain React Native. */
@@ -31,18 +31,24 @@ export const TableCell = memo(function TableCell({
   value,
   detail,
   flex,
-  color = colors.text,
+  tone = 'default',
   textAlign = 'right',
   role,
 }) {
   return (
     <View role={role} style={{ flex }}>
-      <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.value, { color, textAlign }]}>
-        {value}
+      <Text
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[styles.value, styles[tone], styles[textAlign]]}
+      >
+        {insertBreakPoint(value)}
       </Text>
       {detail ? (
-        <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.detail, { textAlign }]}>
-          {allowBreak(detail)}
+        <Text
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={[styles.detail, styles.secondary, styles[textAlign]]}
+        >
+          {insertBreakPoint(detail)}
         </Text>
       ) : null}
     </View>

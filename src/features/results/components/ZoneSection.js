@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { Card } from '../../../components/Card.js';
 import { FewShotsNote } from '../../../components/FewShotsNote.js';
 import { Note } from '../../../components/Note.js';
@@ -6,7 +5,7 @@ import { Section } from '../../../components/Section.js';
 import { CourtMap } from './CourtMap.js';
 import { ZoneTable } from './ZoneTable.js';
 
-export const ZoneSection = memo(function ZoneSection({ zones, teamZones }) {
+export function ZoneSection({ zones, teamZones }) {
   return (
     <Section title="By zone">
       <Card paddingHorizontal={14}>
@@ -18,4 +17,4 @@ export const ZoneSection = memo(function ZoneSection({ zones, teamZones }) {
       </Card>
     </Section>
   );
-});
+}

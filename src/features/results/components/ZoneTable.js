@@ -4,10 +4,9 @@ import { Note } from '../../../components/Note.js';
 import { Body } from '../../../components/Text.js';
 import { formatMarkedPercent, formatTally } from '../../../lib/formatText.js';
 import { ZONE_LABELS } from '../../../lib/labels.js';
-import { colors } from '../../../theme/tokens.js';
 import { TableCell } from './TableCell.js';
 
-const FLEX = { zone: 10, tally: 11, percent: 7, team: 9 };
+const FLEX = { zone: 10, tally: 10, percent: 7, team: 9 };
 const HEADINGS = { zone: 'Zone', tally: 'Made/att', percent: '%', team: 'Team %' };
 
 function ZoneRow({ label, tally, teamTally, isTotal = false }) {
@@ -27,13 +26,13 @@ function ZoneRow({ label, tally, teamTally, isTotal = false }) {
       <TableCell
         role="cell"
         flex={FLEX.percent}
-        color={tally.attempted > 0 ? colors.cyan : colors.textSecondary}
+        tone={tally.attempted > 0 ? 'accent' : 'secondary'}
         value={formatMarkedPercent(tally)}
       />
       <TableCell
         role="cell"
         flex={FLEX.team}
-        color={colors.textSecondary}
+        tone="secondary"
         value={teamTally ? formatMarkedPercent(teamTally) : '…'}
         detail={teamTally && formatTally(teamTally)}
       />
