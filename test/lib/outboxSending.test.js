@@ -82,6 +82,19 @@ describe('outbox retries', () => {
     expect(getEntries()).toEqual([]);
   });
 
+  test('reports a stall from the third failure until a success', async () => {
+    const { outbox, addEntries, sendEntry } = await openTestOutbox({ send: rejectAsOffline });
+    await addEntries('edit');
+    expect(outbox.store.getState().isStalled).toBe(false);
+
+    await jest.advanceTimersToNextTimerAsync(2);
+    expect(outbox.store.getState().isStalled).toBe(true);
+
+    sendEntry.mockReset();
+    await jest.advanceTimersToNextTimerAsync();
+    expect(outbox.store.getState().isStalled).toBe(false);
+  });
+
   test('flush retries without waiting for the delay', async () => {
     const { addEntries, flushEntries, sendEntry, getEntries } = await openTestOutbox();
     sendEntry.mockImplementationOnce(rejectAsOffline);

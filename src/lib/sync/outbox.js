@@ -3,6 +3,7 @@ import { UserFacingError } from '../errors.js';
 import { createOutboxRows } from './outboxRows.js';
 
 const FIRST_RETRY_DELAY_MS = 1000;
+const STALLED_RETRY_DELAY_MS = 4000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
 /** An outdated row is sent again after a restart, and its receipt keeps it from applying twice. */
@@ -14,6 +15,7 @@ function logOutdatedRow(error) {
  * A durable first-in, first-out queue of one coach's edits. `store` holds {entries}, each
  * {sequence, edit, label, isOwner, refusal}. A refused entry stays, with the server's reason in
  * `refusal`, until it is dismissed; one without a `label` is dropped instead.
+ * `isStalled` in the store is true from the third failure in a row until the next success.
  *
  * storage    AsyncStorage
  * sendEntry  resolves once the edit is committed; throws UserFacingError if it is refused
@@ -21,7 +23,7 @@ function logOutdatedRow(error) {
 export async function openOutbox({ storage, coachId, sendEntry }) {
   const rows = createOutboxRows(storage, coachId);
   const storedEntries = await rows.loadEntries();
-  const store = createStore(() => ({ entries: storedEntries }));
+  const store = createStore(() => ({ entries: storedEntries, isStalled: false }));
 
   let lastSequence = storedEntries.at(-1)?.sequence ?? 0;
   let retryDelay = FIRST_RETRY_DELAY_MS;
@@ -64,9 +66,11 @@ export async function openOutbox({ storage, coachId, sendEntry }) {
       while (!isClosed && getNextEntry()) {
         await processEntry(getNextEntry());
         retryDelay = FIRST_RETRY_DELAY_MS;
+        store.setState({ isStalled: false });
       }
     } catch {
       if (!isClosed) retryTimer = setTimeout(sendEntries, retryDelay);
+      if (retryDelay >= STALLED_RETRY_DELAY_MS) store.setState({ isStalled: true });
       retryDelay = Math.min(retryDelay * 2, MAX_RETRY_DELAY_MS);
     } finally {
       isSending = false;
