@@ -29,9 +29,7 @@ export function ListRow({
     >
       {left}
       <YStack flex={1} gap="$0.5">
-        <CardTitle isProportional numberOfLines={2}>
-          {title}
-        </CardTitle>
+        <CardTitle isProportional>{title}</CardTitle>
         {subtitle ? (
           <Detail isProportional tone="secondary">
             {subtitle}

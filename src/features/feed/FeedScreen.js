@@ -44,7 +44,7 @@ export function FeedScreen({ navigation }) {
     <EmptyState
       icon={Activity}
       title="No activity yet"
-      message="Finished workouts and roster changes show up here."
+      message="Results and roster changes show up here."
       actionLabel="Add player"
       onAction={() => navigation.navigate('AddPlayer')}
     />

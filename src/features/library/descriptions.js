@@ -5,7 +5,7 @@ export function describeShot({ zone, shotType, timeLimitMin }) {
   return joinDetails(
     ZONE_LABELS[zone],
     zone !== 'freethrow' && SHOT_TYPE_LABELS[shotType],
-    timeLimitMin && `${timeLimitMin} min`,
+    timeLimitMin && `${timeLimitMin}\u00A0min`,
   );
 }
 

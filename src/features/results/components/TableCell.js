@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
 });
 
 /** Lets a long made/attempted wrap at its slash instead of inside a number. */
-function insertBreakPoint(text) {
+export function insertBreakPoint(text) {
   return text.length > MAX_UNBROKEN_LENGTH ? text.replace('/', '/\u200B') : text;
 }
 
@@ -41,7 +41,7 @@ export const TableCell = memo(function TableCell({
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[styles.value, styles[tone], styles[textAlign]]}
       >
-        {insertBreakPoint(value)}
+        {value}
       </Text>
       {detail ? (
         <Text

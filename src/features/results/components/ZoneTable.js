@@ -4,7 +4,7 @@ import { Note } from '../../../components/Note.js';
 import { Body } from '../../../components/Text.js';
 import { formatMarkedPercent, formatTally } from '../../../lib/formatText.js';
 import { ZONE_LABELS } from '../../../lib/labels.js';
-import { TableCell } from './TableCell.js';
+import { insertBreakPoint, TableCell } from './TableCell.js';
 
 const FLEX = { zone: 10, tally: 10, percent: 7, team: 9 };
 const HEADINGS = { zone: 'Zone', tally: 'Made/att', percent: '%', team: 'Team %' };
@@ -19,10 +19,12 @@ function ZoneRow({ label, tally, teamTally, isTotal = false }) {
       borderTopWidth={1}
       borderColor={isTotal ? '$cyanBorder' : '$divider'}
     >
-      <Body role="rowheader" isProportional weight="semibold" flex={FLEX.zone}>
+      <Body role="rowheader" isProportional weight="semibold" fontSize={13} flex={FLEX.zone}>
         {label}
       </Body>
-      <TableCell role="cell" flex={FLEX.tally} value={formatTally(tally)} />
+      <Body role="cell" isProportional fontSize={13} textAlign="right" flex={FLEX.tally}>
+        {insertBreakPoint(formatTally(tally))}
+      </Body>
       <TableCell
         role="cell"
         flex={FLEX.percent}

@@ -13,6 +13,12 @@ function createPercentColumn(key) {
   };
 }
 
+/** Five digits do not fit the column on a small phone, so they move to the smaller line. */
+function getAttemptsCell({ attempted }) {
+  if (attempted < 10_000) return { value: String(attempted) };
+  return { value: `${Math.round(attempted / 1000)}k`, detail: String(attempted) };
+}
+
 /** The numeric columns of Team Stats. `key` names a tally of getTeamStats; `name` is spoken. */
 export const STATS_COLUMNS = [
   ...['fg', 'two', 'three'].map(createPercentColumn),
@@ -21,7 +27,7 @@ export const STATS_COLUMNS = [
     heading: 'Att',
     name: 'attempts',
     flex: 9,
-    getCell: ({ attempted }) => ({ value: String(attempted) }),
+    getCell: getAttemptsCell,
     describe: ({ attempted }) => String(attempted),
   },
   {

@@ -55,7 +55,14 @@ function DayButton({ day, assignmentCount, isToday, isSelected, onPress }) {
 export function WeekStrip({ week, selectedDay, today, assignmentsByDay, onSelectDay }) {
   const days = Array.from({ length: 7 }, (_, index) => addDays(week.firstDay, index));
   return (
-    <XStack role="radiogroup" aria-label="Day" paddingHorizontal="$1.5" paddingVertical="$2">
+    <XStack
+      role="radiogroup"
+      aria-label="Day"
+      paddingHorizontal="$1.5"
+      paddingVertical="$2"
+      borderBottomWidth={1}
+      borderColor="$divider"
+    >
       {days.map((day) => (
         <DayButton
           key={day}
