@@ -1,3 +1,4 @@
+import { omitMalformedDrills } from 'arcbook-functions/domain/assignmentContent.js';
 import { addDays, getDayRange, getWeekStartDay } from 'arcbook-functions/domain/days.js';
 import { isDocumentId } from 'arcbook-functions/domain/ids.js';
 import { compareNames } from 'arcbook-functions/domain/names.js';
@@ -47,9 +48,9 @@ function useTargets(assignmentId, assignment) {
 export function useAssignment(assignmentId) {
   const { teamId } = useTeam();
   const spec = { collection: 'assignments', teamId, id: assignmentId };
-  // The id comes from a URL, so it can be malformed or name another team's assignment.
+  // The id comes from a URL, so it can be malformed.
   const { status, records } = useLiveRecords(spec, { isLocalOnly: !isDocumentId(assignmentId) });
-  const assignment = records.find((record) => record.teamId === teamId);
+  const [assignment] = records.map(omitMalformedDrills);
   const targets = useTargets(assignmentId, assignment);
 
   return {
