@@ -1,6 +1,6 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { FlatList } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
@@ -25,6 +25,10 @@ export function RosterScreen({ navigation }) {
   const stats = useTeamStats(entries, useFrameRange(WEEK_FRAME));
   const [entryToRemove, setEntryToRemove] = useState(null);
   const openAddPlayer = () => navigation.navigate('AddPlayer');
+  const openPlayer = useCallback(
+    ({ playerId }, params) => navigation.navigate('PlayerDetail', { playerId, ...params }),
+    [navigation],
+  );
 
   if (entries.length === 0) {
     return (
@@ -48,15 +52,13 @@ export function RosterScreen({ navigation }) {
   const talliesByEntry = new Map(statsRows.map((row) => [row.rosterEntry, row.fg]));
 
   function renderEntry({ item: entry }) {
-    const openPlayer = (params) =>
-      navigation.navigate('PlayerDetail', { playerId: entry.playerId, ...params });
     if (entry.removedAt === null) {
       return (
         <SwipeableRosterRow
           entry={entry}
           tally={talliesByEntry.get(entry)}
-          onPress={() => openPlayer()}
-          onRemove={() => setEntryToRemove(entry)}
+          onOpen={openPlayer}
+          onRemove={setEntryToRemove}
         />
       );
     }
@@ -65,7 +67,7 @@ export function RosterScreen({ navigation }) {
         {entry === formerEntries[0] ? (
           <SectionHeading marginVertical="$3">Former players</SectionHeading>
         ) : null}
-        <RosterRow entry={entry} onPress={() => openPlayer(SEASON_PARAMS)} />
+        <RosterRow entry={entry} onPress={() => openPlayer(entry, SEASON_PARAMS)} />
       </>
     );
   }
@@ -81,7 +83,7 @@ export function RosterScreen({ navigation }) {
             detail={
               stats.status === 'unavailable'
                 ? '7-day FG% isn’t saved on this device'
-                : 'FG% over the last 7 days'
+                : 'FG%, last 7 days'
             }
             action={<Button label="Add player" icon={UserPlus} isCompact onPress={openAddPlayer} />}
           />

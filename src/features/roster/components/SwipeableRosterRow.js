@@ -1,25 +1,36 @@
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { XStack, YStack } from 'tamagui';
+import { shallow } from 'zustand/shallow';
 import { Button } from '../../../components/Button.js';
 import { RosterRow } from './RosterRow.js';
 
 const ACTION_WIDTH = 104;
 
+/** Every result rebuilds all tallies, so they are compared by value to re-render one row. */
+function arePropsEqual({ tally: previousTally, ...previousProps }, { tally, ...props }) {
+  return shallow(previousTally, tally) && shallow(previousProps, props);
+}
+
 /** A RosterRow that reveals a Remove button when swiped left. */
-export function SwipeableRosterRow({ entry, tally, onPress, onRemove }) {
+export const SwipeableRosterRow = memo(function SwipeableRosterRow({
+  entry,
+  tally,
+  onOpen,
+  onRemove,
+}) {
   const swipeableRef = useRef(null);
   // 'closed', 'moving' or 'open'. A swipe also ends as a press, which is ignored while moving.
   const [position, setPosition] = useState('closed');
 
   function handlePress() {
-    if (position === 'closed') onPress();
+    if (position === 'closed') onOpen(entry);
     if (position === 'open') swipeableRef.current.close();
   }
 
   function handleRemove() {
     swipeableRef.current.close();
-    onRemove();
+    onRemove(entry);
   }
 
   function renderRemoveAction() {
@@ -55,4 +66,4 @@ export function SwipeableRosterRow({ entry, tally, onPress, onRemove }) {
       </YStack>
     </Swipeable>
   );
-}
+}, arePropsEqual);
