@@ -1,19 +1,11 @@
 import { getDrillResults } from 'arcbook-functions/domain/drillResults.js';
 import { playerCodeField } from 'arcbook-functions/domain/fields.js';
-import { toRecord } from 'arcbook-functions/domain/records.js';
 import { getOutcome, isAssignmentActive } from 'arcbook-functions/domain/statuses.js';
 import { CommandError } from '../CommandError.js';
 import { db } from '../emulators/admin.js';
+import { getRecord, getRecords } from '../emulators/records.js';
 
 /** A player's login can read none of this, so it is read as the player system's server would. */
-
-export async function getRecord(collection, id) {
-  return toRecord(await db.collection(collection).doc(id).get());
-}
-
-export async function getRecords(query) {
-  return (await query.get()).docs.map(toRecord);
-}
 
 export async function findPlayer(code) {
   const playerCode = playerCodeField.safeParse(code).data ?? code;

@@ -11,7 +11,7 @@ import {
 import { applyEdit } from 'arcbook-functions/edits/applyEdit.js';
 import { ZONE_LABELS } from '../../src/lib/labels.js';
 import { db } from '../emulators/admin.js';
-import { getRecord, getRecords } from './lookups.js';
+import { getRecord, getRecords } from '../emulators/records.js';
 
 const UNASSIGNED_IDS = { assignmentId: 'unassigned', drillId: 'unassigned' };
 const EARLIEST_DUE_TIME = Date.UTC(2000, 0);

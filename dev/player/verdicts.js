@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import { CommandError } from '../CommandError.js';
-import { getRecord } from './lookups.js';
+import { getRecord } from '../emulators/records.js';
 
 const POLL_INTERVAL_MS = 50;
 const VERDICT_TIMEOUT_MS = 90_000;

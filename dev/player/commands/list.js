@@ -1,7 +1,8 @@
 import { compareNames } from 'arcbook-functions/domain/names.js';
 import { db } from '../../emulators/admin.js';
 import { formatDueTime, formatTable } from '../formatOutput.js';
-import { findAssignments, findPlayer, findTeams, getRecords } from '../lookups.js';
+import { getRecords } from '../../emulators/records.js';
+import { findAssignments, findPlayer, findTeams } from '../lookups.js';
 
 async function buildPlayerRow(player) {
   const teamNames = (await findTeams(player)).map((team) => team.name);
