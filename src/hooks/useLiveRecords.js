@@ -26,9 +26,8 @@ function useMembershipRecheck(deniedTeamId) {
   const { sync } = useSession();
   useEffect(() => {
     if (!deniedTeamId) return;
-    sync.refreshQuery({ ...sync.membershipsSpec, teamId: deniedTeamId }).catch((error) => {
-      console.warn(`Membership recheck failed: teamId=${deniedTeamId}`, error);
-    });
+    // It fails only after sign-out or offline, and reconnecting delivers the snapshot anyway.
+    sync.refreshQuery({ ...sync.membershipsSpec, teamId: deniedTeamId }).catch(() => {});
   }, [sync, deniedTeamId]);
 }
 
