@@ -15,7 +15,9 @@ beforeEach(() => launchTeamScreen(team, `players/${player.id}`));
 
 test('the headline and the zone table sum the results', async () => {
   expect(await screen.findByLabelText('FG%, 60.0 percent, 24 of 40')).toBeVisible();
-  expect(screen.getByLabelText('Shooting by zone')).toHaveTextContent(/Mid-range24\/4060\.0/);
+  expect(await screen.findByLabelText('Shooting by zone')).toHaveTextContent(
+    /Mid-range24\/4060\.0/,
+  );
 });
 
 test('dragging across the chart reads out the nearest day', async () => {
