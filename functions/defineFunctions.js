@@ -7,7 +7,7 @@ import { applyEdit } from './edits/applyEdit.js';
 import { runStatusJob } from './jobs/statusJob.js';
 import { processShotResult } from './results/processShotResult.js';
 import { addPlayer } from './roster/addPlayer.js';
-import { defineCallable } from './shared/callable.js';
+import { defineCallable } from './lib/callable.js';
 import { deleteTeam } from './teams/deleteTeam.js';
 import { acceptInvite, createInvite, declineInvite, revokeInvite } from './teams/invites.js';
 import { revokeAssistant } from './teams/revokeAssistant.js';

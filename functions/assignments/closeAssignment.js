@@ -1,5 +1,5 @@
 import { isAssignmentActive } from '../domain/statuses.js';
-import { queryRecords, readRecord, runInTransaction, updateRecord } from '../shared/firestore.js';
+import { queryRecords, readRecord, runInTransaction, updateRecord } from '../lib/firestore.js';
 import { buildOutstandingTargetsQuery } from './queries.js';
 
 /** Closes the assignment if no target is outstanding. Idempotent. */

@@ -4,14 +4,14 @@ import { getFeedEventId, getMembershipId, getRosterEntryId, getTargetId } from '
 import { assignmentContentSchema } from '../domain/schemas.js';
 import { getActiveStatus } from '../domain/statuses.js';
 import { buildPendingTarget } from '../domain/targets.js';
-import { addFeedEvent } from '../shared/feedEvents.js';
+import { addFeedEvent } from '../lib/feedEvents.js';
 import {
   readRecord,
   readRecords,
   runInTransaction,
   setRecord,
   updateRecord,
-} from '../shared/firestore.js';
+} from '../lib/firestore.js';
 
 /** Clears the two lists that the rules cannot check, so that no reader meets malformed items. */
 function cancelInvalidAssignment(context, assignmentId, cancelReason) {

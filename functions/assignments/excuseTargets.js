@@ -1,5 +1,5 @@
 import { getActiveStatus, getDeadline, isAssignmentActive } from '../domain/statuses.js';
-import { queryRecords, readRecords, updateRecord } from '../shared/firestore.js';
+import { queryRecords, readRecords, updateRecord } from '../lib/firestore.js';
 import { buildOutstandingTargetsQuery, buildPlayerUnfinishedTargetsQuery } from './queries.js';
 
 /**

@@ -4,8 +4,8 @@ import { buildReceiptWrite, getReceiptCollection } from '../domain/edits/receipt
 import { addWrites } from '../domain/edits/writes.js';
 import { getMembershipId } from '../domain/ids.js';
 import { preparePlayerRemoval } from '../roster/removePlayer.js';
-import { parseRequest } from '../shared/callable.js';
-import { readRecord, runInTransaction, updateRecord } from '../shared/firestore.js';
+import { parseRequest } from '../lib/callable.js';
+import { readRecord, runInTransaction, updateRecord } from '../lib/firestore.js';
 import { readMemberProfile } from '../teams/memberships.js';
 import { authorizeEdit, checkPreconditions } from './preconditions.js';
 import { resolveWrites } from './resolveWrites.js';

@@ -1,8 +1,8 @@
 import { buildActiveAssignmentsQuery } from '../assignments/queries.js';
 import { getDeletionBlocker } from '../domain/deletion.js';
 import { MESSAGES } from '../domain/messages.js';
-import { createRefusal } from '../shared/callable.js';
-import { queryRecords, readRecord } from '../shared/firestore.js';
+import { createRefusal } from '../lib/callable.js';
+import { queryRecords, readRecord } from '../lib/firestore.js';
 import { requireHeadCoach, requireMembership, requireTeamCapacity } from '../teams/memberships.js';
 
 async function requireUnusedItem(context, { teamId, payload }) {

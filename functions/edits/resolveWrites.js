@@ -1,6 +1,6 @@
 import { buildEditWrites } from '../domain/edits/edit.js';
 import { toRecord } from '../domain/records.js';
-import { createRefusal } from '../shared/callable.js';
+import { createRefusal } from '../lib/callable.js';
 
 function validateWrite(write, existing, teamId) {
   if (write.operation === 'create' && existing) {

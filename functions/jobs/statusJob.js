@@ -4,7 +4,7 @@ import { buildOutstandingTargetsQuery } from '../assignments/queries.js';
 import { GRACE_PERIOD_MS, isAssignmentActive, OPEN_BEFORE_DUE_MS } from '../domain/statuses.js';
 import { notifyCoaches } from '../push/notifyCoaches.js';
 import { updateTarget } from '../results/updateTarget.js';
-import { readRecord, runInTransaction, updateRecord } from '../shared/firestore.js';
+import { readRecord, runInTransaction, updateRecord } from '../lib/firestore.js';
 import { processInPages } from './processInPages.js';
 
 /** Sets `status` unless the document's status changed after `snapshot` was read. */

@@ -10,7 +10,7 @@ import {
   validateAgainstAssignment,
 } from '../domain/resultValidation.js';
 import { notifyCoaches } from '../push/notifyCoaches.js';
-import { readRecord, runInTransaction, updateRecord } from '../shared/firestore.js';
+import { readRecord, runInTransaction, updateRecord } from '../lib/firestore.js';
 import { isResultUnprocessed, rejectShotResult } from './rejectShotResult.js';
 import { updateTarget } from './updateTarget.js';
 

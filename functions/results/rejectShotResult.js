@@ -1,5 +1,5 @@
 import * as logger from 'firebase-functions/logger';
-import { deleteRecord, readRecord, runInTransaction, setRecord } from '../shared/firestore.js';
+import { deleteRecord, readRecord, runInTransaction, setRecord } from '../lib/firestore.js';
 
 const MAX_PAYLOAD_LENGTH = 2000;
 

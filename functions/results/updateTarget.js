@@ -3,8 +3,8 @@ import { buildOutcomeEvent } from '../domain/feedEvents.js';
 import { getFeedEventId, getLedgerId } from '../domain/ids.js';
 import { buildLedgerEntries, putLedgerEntry } from '../domain/ledger.js';
 import { getOutcome, getTargetProgress } from '../domain/statuses.js';
-import { addFeedEvent } from '../shared/feedEvents.js';
-import { deleteRecord, readRecords, setRecord, updateRecord } from '../shared/firestore.js';
+import { addFeedEvent } from '../lib/feedEvents.js';
+import { deleteRecord, readRecords, setRecord, updateRecord } from '../lib/firestore.js';
 
 async function updateLedgers(context, assignment, target) {
   const { teamId, playerId } = target;

@@ -6,15 +6,15 @@ import { getRosterEntryId } from '../domain/ids.js';
 import { LIMITS } from '../domain/limits.js';
 import { MESSAGES } from '../domain/messages.js';
 import { playerLookupSchema } from '../domain/schemas.js';
-import { createRefusal, parseRequest } from '../shared/callable.js';
-import { addFeedEvent } from '../shared/feedEvents.js';
+import { createRefusal, parseRequest } from '../lib/callable.js';
+import { addFeedEvent } from '../lib/feedEvents.js';
 import {
   queryRecords,
   readRecord,
   runInTransaction,
   setRecord,
   updateRecord,
-} from '../shared/firestore.js';
+} from '../lib/firestore.js';
 import { requireMembership } from '../teams/memberships.js';
 
 const requestSchema = z.extend(playerLookupSchema, { teamId: idField });

@@ -2,8 +2,8 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { prepareTargetExcusal } from '../assignments/excuseTargets.js';
 import { buildRosterEvent } from '../domain/feedEvents.js';
 import { getRosterEntryId } from '../domain/ids.js';
-import { addFeedEvent } from '../shared/feedEvents.js';
-import { readRecord, updateRecord } from '../shared/firestore.js';
+import { addFeedEvent } from '../lib/feedEvents.js';
+import { readRecord, updateRecord } from '../lib/firestore.js';
 
 /** Returns a callback that writes a removal's side effects, or null if the player is not active. */
 export async function preparePlayerRemoval(context, { teamId, payload }) {

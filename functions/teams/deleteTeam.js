@@ -2,14 +2,14 @@ import * as z from 'zod/mini';
 import { buildActiveAssignmentsQuery } from '../assignments/queries.js';
 import { isTeamNameConfirmed } from '../domain/deletion.js';
 import { idField } from '../domain/fields.js';
-import { createRefusal, parseRequest } from '../shared/callable.js';
+import { createRefusal, parseRequest } from '../lib/callable.js';
 import {
   deleteRecord,
   queryRecords,
   readRecord,
   runInTransaction,
   updateRecord,
-} from '../shared/firestore.js';
+} from '../lib/firestore.js';
 import { readPendingInvites } from './invites.js';
 import { readTeamMemberships, requireHeadCoach } from './memberships.js';
 

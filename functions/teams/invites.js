@@ -7,15 +7,15 @@ import { getMembershipId } from '../domain/ids.js';
 import { LIMITS } from '../domain/limits.js';
 import { inviteSchema } from '../domain/schemas.js';
 import { isInvitePending } from '../domain/statuses.js';
-import { createRefusal, parseRequest } from '../shared/callable.js';
-import { addFeedEvent } from '../shared/feedEvents.js';
+import { createRefusal, parseRequest } from '../lib/callable.js';
+import { addFeedEvent } from '../lib/feedEvents.js';
 import {
   queryRecords,
   readRecord,
   runInTransaction,
   setRecord,
   updateRecord,
-} from '../shared/firestore.js';
+} from '../lib/firestore.js';
 import {
   readMemberProfile,
   readTeamMemberships,

@@ -1,8 +1,8 @@
 import { getMembershipId } from '../domain/ids.js';
 import { LIMITS } from '../domain/limits.js';
 import { MESSAGES } from '../domain/messages.js';
-import { createRefusal } from '../shared/callable.js';
-import { queryRecords, readRecord } from '../shared/firestore.js';
+import { createRefusal } from '../lib/callable.js';
+import { queryRecords, readRecord } from '../lib/firestore.js';
 
 export async function requireMembership(context, teamId, caller) {
   const membership = await readRecord(context, 'teamCoaches', getMembershipId(teamId, caller.id));

@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
 import { idField } from '../domain/fields.js';
 import { getMembershipId } from '../domain/ids.js';
-import { createRefusal, parseRequest } from '../shared/callable.js';
-import { deleteRecord, runInTransaction } from '../shared/firestore.js';
+import { createRefusal, parseRequest } from '../lib/callable.js';
+import { deleteRecord, runInTransaction } from '../lib/firestore.js';
 import { requireHeadCoach } from './memberships.js';
 
 const requestSchema = z.object({ teamId: idField, coachId: idField });

@@ -17,7 +17,7 @@ export function getTeamSpecs(teamId) {
   return [{ collection: 'teams', teamId, id: teamId }, ...listSpecs];
 }
 
-export function listRecords(device, collection) {
+function listRecords(device, collection) {
   return device.getRecords(device.specs.find((spec) => spec.collection === collection));
 }
 
