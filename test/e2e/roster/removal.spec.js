@@ -31,6 +31,36 @@ test('a swipe removes a player after confirmation', async ({ page, team }) => {
   await expect(getHeading(page, '0 players')).toBeVisible();
 });
 
+test('a swipe with a mouse leaves the row open', async ({ page, team }) => {
+  await addRosterPlayer(team);
+  await openTeamScreen(page, team, 'roster');
+  const row = getRow(page, 'Maya Chen');
+  const start = await getPoint(row, 0.8);
+  const end = await getPoint(row, 0.3);
+
+  await page.mouse.move(start.x, start.y);
+  await page.mouse.down();
+  await page.mouse.move(end.x, end.y, { steps: 12 });
+  await page.mouse.up();
+  await getButton(page, 'Remove Maya Chen').click();
+
+  await expect(getDialog(page, 'Remove Maya Chen?')).toBeVisible();
+});
+
+test('a tap closes a swiped row', async ({ page, team }) => {
+  await addRosterPlayer(team);
+  await openTeamScreen(page, team, 'roster');
+  const row = getRow(page, 'Maya Chen');
+  const end = await getPoint(row, 0.3);
+  await dragTouch(page, await getPoint(row, 0.8), end);
+  await expect(getButton(page, 'Remove Maya Chen')).toBeVisible();
+
+  await page.touchscreen.tap(end.x, end.y);
+
+  await expect(getButton(page, 'Remove Maya Chen')).toBeHidden();
+  await expect(getHeading(page, '1 player')).toBeVisible();
+});
+
 test('Edit player removes a player without a swipe', async ({ page, team }) => {
   const player = await addRosterPlayer(team);
   await openTeamScreen(page, team, `players/${player.id}`);

@@ -20,12 +20,11 @@ export const SwipeableRosterRow = memo(function SwipeableRosterRow({
   onRemove,
 }) {
   const swipeableRef = useRef(null);
-  // 'closed', 'moving' or 'open'. A swipe also ends as a press, which is ignored while moving.
-  const [position, setPosition] = useState('closed');
+  const [isClosed, setIsClosed] = useState(true);
 
+  // A swipe also ends as a press. Swipeable itself closes an open row on a tap.
   function handlePress() {
-    if (position === 'closed') onOpen(entry);
-    if (position === 'open') swipeableRef.current.close();
+    if (isClosed) onOpen(entry);
   }
 
   function handleRemove() {
@@ -36,7 +35,7 @@ export const SwipeableRosterRow = memo(function SwipeableRosterRow({
   function renderRemoveAction() {
     return (
       <XStack width={ACTION_WIDTH} paddingLeft="$2">
-        {position === 'closed' ? null : (
+        {isClosed ? null : (
           <Button
             label="Remove"
             aria-label={`Remove ${entry.displayName}`}
@@ -56,12 +55,10 @@ export const SwipeableRosterRow = memo(function SwipeableRosterRow({
       ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderRemoveAction}
-      onSwipeableOpenStartDrag={() => setPosition('moving')}
-      onSwipeableCloseStartDrag={() => setPosition('moving')}
-      onSwipeableOpen={() => setPosition('open')}
-      onSwipeableClose={() => setPosition('closed')}
+      onSwipeableOpenStartDrag={() => setIsClosed(false)}
+      onSwipeableClose={() => setIsClosed(true)}
     >
-      <YStack backgroundColor={position === 'closed' ? 'transparent' : '$ink'} borderRadius="$card">
+      <YStack backgroundColor={isClosed ? 'transparent' : '$ink'} borderRadius="$card">
         <RosterRow entry={entry} tally={tally} onPress={handlePress} />
       </YStack>
     </Swipeable>
