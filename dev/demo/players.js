@@ -37,7 +37,7 @@ export const VARSITY_PLAYERS = [
     position: 'G',
     accuracy: SHOOTER,
     reliability: 1,
-    effortsByDay: { 0: 'full', 1: 'full' },
+    effortsByDay: { 0: 'started' },
   }),
   definePlayer('ZURI7P00', 'Zuri Okafor', {
     jersey: 0,
