@@ -17,6 +17,9 @@ import { DrillActionsSheet } from './DrillActionsSheet.js';
 import { DrillPickerSheet } from './DrillPickerSheet.js';
 import { WorkoutDrillRow } from './WorkoutDrillRow.js';
 
+// A drag activates a frame after the touch; at the default of 5px, a quick one is cancelled.
+const DRAG_FAIL_OFFSET = 200;
+
 /** Edits the form field `drillIds`. `scrollRef` is the scroll view that a drag may scroll. */
 export function WorkoutDrillsField({ control, scrollRef }) {
   const { sync } = useSession();
@@ -80,6 +83,7 @@ export function WorkoutDrillsField({ control, scrollRef }) {
         overDrag="vertical"
         activeItemScale={1.02}
         dragActivationDelay={0}
+        dragActivationFailOffset={DRAG_FAIL_OFFSET}
         scrollableRef={scrollRef}
         onDragEnd={({ data }) => changeItems(data)}
       />
