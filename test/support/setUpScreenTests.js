@@ -36,3 +36,6 @@ afterEach(async () => {
 });
 
 afterAll(disconnectAdmin);
+
+// The emulator can fail a commit while the previous test's client disconnects.
+if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
