@@ -23,7 +23,7 @@ export const listContentStyle = { ...screenContentStyle, gap: space[2] };
 /**
  * The layout of a screen: `header`, the ScreenNoticeContext element, content and a pinned `footer`.
  * With `isScrollable={false}` the content has no padding: the child applies `listContentStyle`.
- * With `hasTabBar` and no `header`, the navigator supplies the Backdrop and the top inset.
+ * With `hasTabBar`, the navigator supplies the header, the Backdrop and the top inset.
  */
 export function Screen({
   header,
@@ -36,13 +36,12 @@ export function Screen({
   const notice = useContext(ScreenNoticeContext);
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  const hasNavigatorHeader = hasTabBar && !header;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
 
   const layout = (
     <YStack
       flex={1}
-      paddingTop={hasNavigatorHeader ? 0 : insets.top}
+      paddingTop={hasTabBar ? 0 : insets.top}
       paddingBottom={footer ? 0 : bottomInset}
     >
       {header}
@@ -80,5 +79,5 @@ export function Screen({
     </YStack>
   );
 
-  return hasNavigatorHeader ? layout : <Backdrop>{layout}</Backdrop>;
+  return hasTabBar ? layout : <Backdrop>{layout}</Backdrop>;
 }
