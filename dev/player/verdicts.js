@@ -9,10 +9,10 @@ const VERDICT_TIMEOUT_MS = 90_000;
 export async function waitForVerdict(resultId) {
   const deadline = Date.now() + VERDICT_TIMEOUT_MS;
   while (Date.now() < deadline) {
-    await setTimeout(POLL_INTERVAL_MS);
     const result = await getRecord('shotResults', resultId);
     if (result?.status) return result.status;
     if (!result) return `rejected: ${(await getRecord('rejectedResults', resultId)).reason}`;
+    await setTimeout(POLL_INTERVAL_MS);
   }
   throw new CommandError(
     `No verdict within ${VERDICT_TIMEOUT_MS} ms for resultId=${resultId}: see the emulator log.`,

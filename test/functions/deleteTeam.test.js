@@ -22,6 +22,15 @@ test('a wrong name deletes nothing', async () => {
   expect((await getRecord('teams', team.id)).deletedAt).toBeNull();
 });
 
+test('a deleted team accepts no results for an assignment that had closed', async () => {
+  const { team, assignment, player } = await createScenario();
+  await submitResult(assignment, player);
+  await deleteTeam(db, team.head, { teamId: team.id, typedName: team.name });
+
+  expect(await getAssignmentStatus(assignment)).toBe('closed');
+  expect(await submitResult(assignment, player)).toBe('rejected: deleted-team');
+});
+
 describe('a deleted team', () => {
   let team, assignment, player, invite;
   beforeAll(async () => {
@@ -46,6 +55,6 @@ describe('a deleted team', () => {
   });
 
   test('accepts no results', async () => {
-    expect(await submitResult(assignment, player)).toBe('deleted-team');
+    expect(await submitResult(assignment, player)).toBe('rejected: deleted-team');
   });
 });

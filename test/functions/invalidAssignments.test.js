@@ -97,7 +97,7 @@ test('the trigger drops padding that could fill the document and fail later upda
 test('a result for an unchecked malformed assignment is rejected', async () => {
   const assignmentId = await storeAssignment({ drills: [null] });
   const verdict = await submitResult(scenario.assignment, scenario.player, { assignmentId });
-  expect(verdict).toBe('cancelled-assignment');
+  expect(verdict).toBe('rejected: cancelled-assignment');
 });
 
 test('the status job clears an unchecked malformed assignment', async () => {

@@ -118,7 +118,12 @@ test('exactly one of a racing result and cancel succeeds', async () => {
   for (const race of races) {
     expect([
       { refusal: MESSAGES.cancelAfterResults, verdict: 'accepted', attempted: 20, status: 'open' },
-      { refusal: null, verdict: 'cancelled-assignment', attempted: 0, status: 'cancelled' },
+      {
+        refusal: null,
+        verdict: 'rejected: cancelled-assignment',
+        attempted: 0,
+        status: 'cancelled',
+      },
     ]).toContainEqual(race);
   }
 });

@@ -60,13 +60,20 @@ describe('an invalid result is logged, kept apart and never counted', () => {
 
 test('rejects a result from a player who joined after the assignment was made', async () => {
   const { team, assignment } = await createScenario();
-  expect(await submitResult(assignment, await addRosterPlayer(team))).toBe('player-not-assigned');
+  expect(await submitResult(assignment, await addRosterPlayer(team))).toBe(
+    'rejected: player-not-assigned',
+  );
+});
+
+test('rejects a result with a path as the player id', async () => {
+  const { assignment } = await createScenario();
+  expect(await submitResult(assignment, { id: 'a/b' })).toBe('rejected: player-not-assigned');
 });
 
 test('rejects a result for a cancelled assignment', async () => {
   const { team, assignment, player } = await createScenario();
   await applyHeadEdit(team, 'cancelAssignment', { assignmentId: assignment.id });
-  expect(await submitResult(assignment, player)).toBe('cancelled-assignment');
+  expect(await submitResult(assignment, player)).toBe('rejected: cancelled-assignment');
 });
 
 test('rejects the 51st set of a drill', async () => {
@@ -79,7 +86,7 @@ test('rejects the 51st set of a drill', async () => {
     );
   }
 
-  expect(verdicts).toEqual([...Array(50).fill('accepted'), 'too-many-sets']);
+  expect(verdicts).toEqual([...Array(50).fill('accepted'), 'rejected: too-many-sets']);
   expect((await getSeasonTotals(team)).fg).toEqual({ made: 700, attempted: 1000 });
 });
 
@@ -99,7 +106,7 @@ test('rejects a player’s 3,001st result of a month', async () => {
   await db.doc(`ledgers/${ledger.id}`).update({ packed: JSON.stringify(entries) });
 
   expect(await submitOnDay('2026-01-11')).toBe('accepted');
-  expect(await submitOnDay('2026-01-12')).toBe('monthly-limit');
+  expect(await submitOnDay('2026-01-12')).toBe('rejected: monthly-limit');
   expect(await submitOnDay('2026-02-01')).toBe('accepted');
   expect((await getSeasonTotals(team)).fg).toEqual({ made: 42, attempted: 60 });
 });

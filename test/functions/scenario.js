@@ -48,7 +48,7 @@ export async function storeResult(assignment, player, overrides) {
   return (await db.collection('shotResults').add(fields)).id;
 }
 
-/** Stores and processes a result. Returns 'accepted', 'duplicate' or the rejection reason. */
+/** Stores and processes a result. Returns 'accepted', 'duplicate' or 'rejected: <reason>'. */
 export async function submitResult(assignment, player, overrides) {
   const resultId = await storeResult(assignment, player, overrides);
   await processShotResult(services, resultId);
