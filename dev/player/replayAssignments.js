@@ -66,7 +66,7 @@ function getReplayAssignmentId(...keyParts) {
  * that already holds it. An invalid row creates no assignment, which the player would then miss.
  */
 export async function assignRow(team, player, row) {
-  const result = parseRow(row);
+  const result = parseRow({ ...row, playerId: player.id });
   if (!result) return UNASSIGNED_IDS;
 
   for (let index = 0; ; index += 1) {

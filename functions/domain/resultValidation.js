@@ -44,6 +44,7 @@ export function parseShotResult(data, receivedAt) {
   rejectUnless(ZONES.includes(zone), 'unknown-zone');
   rejectUnless(isThree === isThreePointZone(zone), 'is-three-contradicts-zone');
   rejectUnless(isDocumentId(assignmentId), 'unknown-assignment');
+  rejectUnless(isDocumentId(playerId), 'player-not-assigned');
 
   const recordedAt = parseRecordedAt(data.recordedAt);
   rejectUnless(recordedAt >= 0, 'invalid-time');

@@ -1,6 +1,6 @@
 import { buildEditWrites } from '../domain/edits/edit.js';
-import { toRecord } from '../domain/records.js';
 import { createRefusal } from '../lib/callable.js';
+import { readRecordsByKey } from '../lib/firestore.js';
 
 function validateWrite(write, existing, teamId) {
   if (write.operation === 'create' && existing) {
@@ -30,10 +30,9 @@ function markOverwrite(write, existing) {
  * Checks an edit's writes against the stored documents, and throws a refusal if one would touch
  * another team's or a deleted document. Returns {writes, didOverwrite}.
  */
-export async function resolveWrites({ db, transaction }, edit) {
+export async function resolveWrites(context, edit) {
   const requestedWrites = buildEditWrites(edit);
-  const references = requestedWrites.map(({ collection, id }) => db.collection(collection).doc(id));
-  const existingRecords = (await transaction.getAll(...references)).map(toRecord);
+  const existingRecords = await readRecordsByKey(context, requestedWrites);
 
   const writes = [];
   let didOverwrite = false;

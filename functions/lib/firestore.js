@@ -10,16 +10,29 @@ export function runInTransaction(db, callback) {
   });
 }
 
-/** Returns one record per id, in order, with null for a missing document. */
-export async function readRecords({ db, transaction }, collection, ids) {
-  if (ids.length === 0) return [];
-  const references = ids.map((id) => db.collection(collection).doc(id));
+/**
+ * Reads `keys`, each {collection, id}, in one round trip.
+ * Returns one record per key, in order, with null for a missing document.
+ */
+export async function readRecordsByKey({ db, transaction }, keys) {
+  if (keys.length === 0) return [];
+  const references = keys.map(({ collection, id }) => db.collection(collection).doc(id));
   return (await transaction.getAll(...references)).map(toRecord);
+}
+
+export function readRecords(context, collection, ids) {
+  const keys = ids.map((id) => ({ collection, id }));
+  return readRecordsByKey(context, keys);
 }
 
 export async function readRecord(context, collection, id) {
   const [record] = await readRecords(context, collection, [id]);
   return record;
+}
+
+/** Reads outside the transaction, so the document can change before the commit. */
+export async function readRecordWithoutLock({ db }, collection, id) {
+  return toRecord(await db.collection(collection).doc(id).get());
 }
 
 export async function queryRecords({ transaction }, query) {

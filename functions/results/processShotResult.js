@@ -1,7 +1,6 @@
 import { closeAssignmentIfFinished } from '../assignments/closeAssignment.js';
 import { createTargets } from '../assignments/createTargets.js';
 import { getTargetId } from '../domain/ids.js';
-import { toRecord } from '../domain/records.js';
 import {
   appendSet,
   isDuplicateResult,
@@ -9,32 +8,44 @@ import {
   ResultRejectedError,
   validateAgainstAssignment,
 } from '../domain/resultValidation.js';
+import { isAssignmentActive } from '../domain/statuses.js';
+import {
+  readRecordsByKey,
+  readRecordWithoutLock,
+  runInTransaction,
+  updateRecord,
+} from '../lib/firestore.js';
 import { notifyCoaches } from '../push/notifyCoaches.js';
-import { readRecord, runInTransaction, updateRecord } from '../lib/firestore.js';
 import { isResultUnprocessed, rejectShotResult } from './rejectShotResult.js';
 import { updateTarget } from './updateTarget.js';
 
-/** Runs outside the transaction: a lock on the team would serialize all of its players' results. */
-async function prepareAssignment(db, assignmentId) {
-  const assignment = toRecord(await db.collection('assignments').doc(assignmentId).get());
-  if (!assignment) throw new ResultRejectedError('unknown-assignment');
-  const team = toRecord(await db.collection('teams').doc(assignment.teamId).get());
+class MissingTargetError extends Error {}
+
+async function validateTeamNotDeleted(context, assignment) {
+  // deleteTeam cancels every active assignment in its own commit.
+  if (isAssignmentActive(assignment)) return;
+  const team = await readRecordWithoutLock(context, 'teams', assignment.teamId);
   if (team.deletedAt !== null) throw new ResultRejectedError('deleted-team');
-  // Triggers are unordered, so a result can precede its assignment's own trigger.
-  if (!assignment.hasTargets) await createTargets(db, assignmentId);
 }
 
 /** Returns the feed event that the result created, or null. */
 async function applyResult(context, resultId, result) {
-  if (!(await isResultUnprocessed(context, resultId))) return null;
-
+  const targetId = getTargetId(result.assignmentId, result.playerId);
   // Reading the assignment in this transaction orders the result against a concurrent cancel.
-  const assignment = await readRecord(context, 'assignments', result.assignmentId);
+  const [storedResult, assignment, target] = await readRecordsByKey(context, [
+    { collection: 'shotResults', id: resultId },
+    { collection: 'assignments', id: result.assignmentId },
+    { collection: 'assignmentTargets', id: targetId },
+  ]);
+  if (!assignment) throw new ResultRejectedError('unknown-assignment');
+  if (!isResultUnprocessed(storedResult)) return null;
+  if (!assignment.hasTargets && assignment.status !== 'cancelled') {
+    throw new MissingTargetError(`Target not created yet: targetId=${targetId}`);
+  }
+  await validateTeamNotDeleted(context, assignment);
   validateAgainstAssignment(result, assignment);
-  const targetId = getTargetId(assignment.id, result.playerId);
-  const target = await readRecord(context, 'assignmentTargets', targetId);
-  const stamp = { teamId: assignment.teamId, recordedAt: new Date(result.recordedAt) };
 
+  const stamp = { teamId: assignment.teamId, recordedAt: new Date(result.recordedAt) };
   if (isDuplicateResult(result, target.sets)) {
     updateRecord(context, 'shotResults', resultId, { ...stamp, status: 'duplicate' });
     return null;
@@ -43,6 +54,19 @@ async function applyResult(context, resultId, result) {
   const event = await updateTarget(context, { assignment, target, sets, now: Date.now() });
   updateRecord(context, 'shotResults', resultId, { ...stamp, status: 'accepted' });
   return event;
+}
+
+/** Triggers are unordered, so a result can precede the creation of its assignment's targets. */
+async function commitResult(db, resultId, result) {
+  const applyInTransaction = () =>
+    runInTransaction(db, (context) => applyResult(context, resultId, result));
+  try {
+    return await applyInTransaction();
+  } catch (error) {
+    if (!(error instanceof MissingTargetError)) throw error;
+    await createTargets(db, result.assignmentId);
+    return applyInTransaction();
+  }
 }
 
 /**
@@ -56,8 +80,7 @@ export async function processShotResult(services, resultId) {
 
   try {
     const result = parseShotResult(snapshot.data(), snapshot.createTime.toMillis());
-    await prepareAssignment(db, result.assignmentId);
-    const event = await runInTransaction(db, (context) => applyResult(context, resultId, result));
+    const event = await commitResult(db, resultId, result);
     if (event) await notifyCoaches(services, event);
     await closeAssignmentIfFinished(db, result.assignmentId);
   } catch (error) {

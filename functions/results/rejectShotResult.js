@@ -4,8 +4,7 @@ import { deleteRecord, readRecord, runInTransaction, setRecord } from '../lib/fi
 const MAX_PAYLOAD_LENGTH = 2000;
 
 /** A result's verdict is final: a retry can run after its team or assignment has changed. */
-export async function isResultUnprocessed(context, resultId) {
-  const storedResult = await readRecord(context, 'shotResults', resultId);
+export function isResultUnprocessed(storedResult) {
   return storedResult !== null && !storedResult.status;
 }
 
@@ -16,7 +15,7 @@ export async function rejectShotResult(db, resultSnapshot, reason) {
   const payload = JSON.stringify(resultSnapshot.data()).slice(0, MAX_PAYLOAD_LENGTH).toWellFormed();
 
   const didReject = await runInTransaction(db, async (context) => {
-    if (!(await isResultUnprocessed(context, resultId))) return false;
+    if (!isResultUnprocessed(await readRecord(context, 'shotResults', resultId))) return false;
     const rejectedResult = { playerId, reason, payload, rejectedAt: new Date() };
     setRecord(context, 'rejectedResults', resultId, rejectedResult);
     deleteRecord(context, 'shotResults', resultId);
