@@ -50,7 +50,9 @@ export async function prepareTargetRestoration(context, rosterEntry) {
     for (const { target, assignment } of restorableWork) {
       updateRecord(context, 'assignmentTargets', target.id, { isExcused: false });
       const status = getActiveStatus(assignment.dueAt, now);
-      updateRecord(context, 'assignments', assignment.id, { status });
+      if (status !== assignment.status) {
+        updateRecord(context, 'assignments', assignment.id, { status });
+      }
     }
   };
 }

@@ -1,7 +1,12 @@
 import { closeAssignmentIfFinished } from '../assignments/closeAssignment.js';
 import { createTargets } from '../assignments/createTargets.js';
 import { buildOutstandingTargetsQuery } from '../assignments/queries.js';
-import { GRACE_PERIOD_MS, isAssignmentActive, OPEN_BEFORE_DUE_MS } from '../domain/statuses.js';
+import {
+  getOutcome,
+  GRACE_PERIOD_MS,
+  isAssignmentActive,
+  OPEN_BEFORE_DUE_MS,
+} from '../domain/statuses.js';
 import { notifyCoaches } from '../push/notifyCoaches.js';
 import { updateTarget } from '../results/updateTarget.js';
 import { readRecord, runInTransaction, updateRecord } from '../lib/firestore.js';
@@ -22,6 +27,8 @@ async function markTargetMissed(services, { assignmentId, targetId, now }) {
     const assignment = await readRecord(context, 'assignments', assignmentId);
     if (!isAssignmentActive(assignment)) return null;
     const target = await readRecord(context, 'assignmentTargets', targetId);
+    // A result, a removal or another run can change the target after the query that selected it.
+    if (getOutcome(target) || target.isExcused) return null;
     return updateTarget(context, { assignment, target, sets: target.sets, now });
   });
   if (event) await notifyCoaches(services, event);
