@@ -7,14 +7,9 @@ import { LIMITS } from '../domain/limits.js';
 import { MESSAGES } from '../domain/messages.js';
 import { playerLookupSchema } from '../domain/schemas.js';
 import { createRefusal, parseRequest } from '../lib/callable.js';
+import { commitOnce } from '../lib/commitOnce.js';
 import { addFeedEvent } from '../lib/feedEvents.js';
-import {
-  queryRecords,
-  readRecord,
-  runInTransaction,
-  setRecord,
-  updateRecord,
-} from '../lib/firestore.js';
+import { queryRecords, readRecord, setRecord, updateRecord } from '../lib/firestore.js';
 import { requireMembership } from '../teams/memberships.js';
 
 const requestSchema = z.extend(playerLookupSchema, { teamId: idField });
@@ -22,7 +17,7 @@ const requestSchema = z.extend(playerLookupSchema, { teamId: idField });
 /** Adds a player by code. A returning player gets their jersey, position and history back. */
 export async function addPlayer(db, caller, data) {
   const { teamId, playerCode } = parseRequest(requestSchema, data);
-  return runInTransaction(db, async (context) => {
+  return commitOnce(db, caller, async (context) => {
     await requireMembership(context, teamId, caller);
     const playerQuery = db.collection('players').where('playerCode', '==', playerCode).limit(1);
     const [player] = await queryRecords(context, playerQuery);

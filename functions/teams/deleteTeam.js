@@ -3,13 +3,8 @@ import { buildActiveAssignmentsQuery } from '../assignments/queries.js';
 import { isTeamNameConfirmed } from '../domain/deletion.js';
 import { idField } from '../domain/fields.js';
 import { createRefusal, parseRequest } from '../lib/callable.js';
-import {
-  deleteRecord,
-  queryRecords,
-  readRecord,
-  runInTransaction,
-  updateRecord,
-} from '../lib/firestore.js';
+import { commitOnce } from '../lib/commitOnce.js';
+import { deleteRecord, queryRecords, readRecord, updateRecord } from '../lib/firestore.js';
 import { readPendingInvites } from './invites.js';
 import { readTeamMemberships, requireHeadCoach } from './memberships.js';
 
@@ -18,7 +13,7 @@ const requestSchema = z.object({ teamId: idField, typedName: z.string() });
 /** Soft-deletes a team, ending its memberships, invites and active assignments in one commit. */
 export async function deleteTeam(db, caller, data) {
   const { teamId, typedName } = parseRequest(requestSchema, data);
-  await runInTransaction(db, async (context) => {
+  await commitOnce(db, caller, async (context) => {
     await requireHeadCoach(context, teamId, caller);
     const team = await readRecord(context, 'teams', teamId);
     if (!isTeamNameConfirmed(typedName, team.name)) {

@@ -8,6 +8,7 @@ import { LIMITS } from '../domain/limits.js';
 import { inviteSchema } from '../domain/schemas.js';
 import { isInvitePending } from '../domain/statuses.js';
 import { createRefusal, parseRequest } from '../lib/callable.js';
+import { commitOnce } from '../lib/commitOnce.js';
 import { addFeedEvent } from '../lib/feedEvents.js';
 import {
   queryRecords,
@@ -52,14 +53,14 @@ function getInviteBlocker(email, memberships, pendingInvites) {
 
 export async function createInvite(db, caller, data) {
   const { teamId, email } = parseRequest(createRequestSchema, data);
-  return runInTransaction(db, async (context) => {
+  const inviteId = randomUUID();
+  return commitOnce(db, caller, async (context) => {
     const headCoach = await requireHeadCoach(context, teamId, caller);
     const team = await readRecord(context, 'teams', teamId);
     const memberships = await readTeamMemberships(context, teamId);
     const blocker = getInviteBlocker(email, memberships, await readPendingInvites(context, teamId));
     if (blocker) throw createRefusal('failed-precondition', blocker);
 
-    const inviteId = randomUUID();
     setRecord(context, 'invites', inviteId, {
       teamId,
       teamName: team.name,
@@ -100,7 +101,7 @@ async function requireOwnPendingInvite(context, inviteId, caller) {
 
 export async function acceptInvite(db, caller, data) {
   const { inviteId } = parseRequest(inviteRequestSchema, data);
-  return runInTransaction(db, async (context) => {
+  return commitOnce(db, caller, async (context) => {
     const { teamId } = await requireOwnPendingInvite(context, inviteId, caller);
     const membershipId = getMembershipId(teamId, caller.id);
     if (await readRecord(context, 'teamCoaches', membershipId)) {
@@ -125,7 +126,7 @@ export async function acceptInvite(db, caller, data) {
 
 export async function declineInvite(db, caller, data) {
   const { inviteId } = parseRequest(inviteRequestSchema, data);
-  await runInTransaction(db, async (context) => {
+  await commitOnce(db, caller, async (context) => {
     await requireOwnPendingInvite(context, inviteId, caller);
     updateRecord(context, 'invites', inviteId, { status: 'revoked' });
   });
