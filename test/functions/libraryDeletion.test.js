@@ -3,11 +3,17 @@ import {
   createScenario,
   getRefusal,
   getSeasonTotals,
+  getTarget,
   submitResult,
 } from './scenario.js';
 import { DAY_MS } from '../../functions/domain/days.js';
 import { getRecord } from '../support/fixtures/records.js';
-import { createAssignment, createDrill, DRILL_FIELDS } from '../support/fixtures/teams.js';
+import {
+  createAssignment,
+  createDrill,
+  createWorkout,
+  DRILL_FIELDS,
+} from '../support/fixtures/teams.js';
 
 const deleteDrill = (team, drill) => applyHeadEdit(team, 'deleteDrill', { drillId: drill.id });
 const deleteWorkout = (team, workout) =>
@@ -62,4 +68,21 @@ test('a deleted drill can be neither edited nor assigned', async () => {
   expect(await getRefusal(createAssignment(team, { drills: [drill], players }))).toBe(
     '“Elbow jumpers” is no longer in the library.',
   );
+});
+
+test('a workout that syncs after its drill was deleted can be edited, assigned and completed', async () => {
+  const { team, player } = await createScenario();
+  const drill = await createDrill(team);
+  await deleteDrill(team, drill);
+
+  const { id: workoutId } = await createWorkout(team, { drills: [drill] });
+  const fields = { name: 'Evening shooting', description: '', drillIds: [drill.id] };
+  await applyHeadEdit(team, 'updateWorkout', { workoutId, fields });
+  const workout = await getRecord('workouts', workoutId);
+  const assignment = await createAssignment(team, { workout, drills: [drill], players: [player] });
+  await submitResult(assignment, player);
+
+  expect(assignment).toMatchObject({ workoutVersion: 2, drills: [{ drillId: drill.id }] });
+  expect((await getTarget(assignment, player)).status).toBe('completed');
+  expect((await getSeasonTotals(team)).fg).toEqual({ made: 14, attempted: 20 });
 });
