@@ -1,6 +1,7 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { formatEventHeadline, formatEventScore } from '../domain/feedEvents.js';
+import { buildTeamMembershipsQuery } from '../teams/memberships.js';
 
 /**
  * The server half of the PushGateway interface. `send` rejects when delivery fails.
@@ -35,7 +36,7 @@ async function updatePushFailure(membership, hasPushFailure) {
  */
 export async function notifyCoaches({ db, pushGateway }, event) {
   if (!pushGateway) return;
-  const memberships = await db.collection('teamCoaches').where('teamId', '==', event.teamId).get();
+  const memberships = await buildTeamMembershipsQuery(db, event.teamId).get();
   await Promise.all(
     memberships.docs.map(async (membership) => {
       const { hasPushFailure } = await sendPush(pushGateway, membership.get('coachId'), event);

@@ -25,8 +25,12 @@ export async function requireTeamCapacity(context, caller) {
   }
 }
 
+export function buildTeamMembershipsQuery(db, teamId) {
+  return db.collection('teamCoaches').where('teamId', '==', teamId);
+}
+
 export function readTeamMemberships(context, teamId) {
-  return queryRecords(context, context.db.collection('teamCoaches').where('teamId', '==', teamId));
+  return queryRecords(context, buildTeamMembershipsQuery(context.db, teamId));
 }
 
 /** Returns the fields that a membership copies, since coaches cannot read each other's profile. */
