@@ -1,32 +1,30 @@
 import { getDay } from 'arcbook-functions/domain/days.js';
-import { DateTime } from 'luxon';
+import { timeFormat, utcFormat } from 'd3-time-format';
 
-const LOCALE = 'en-US';
-
-/** Formats a "YYYY-MM-DD" day with Luxon `tokens`. */
-export function formatDayAs(day, tokens) {
-  return DateTime.fromISO(day, { zone: 'utc', locale: LOCALE }).toFormat(tokens);
+/** Formats a "YYYY-MM-DD" day with a strftime `specifier`. */
+export function formatDayAs(day, specifier) {
+  return utcFormat(specifier)(new Date(day));
 }
 
 /** "Jan 8", with the year when it is not the current one. */
 export function formatDay(day) {
   const isCurrentYear = day.startsWith(String(new Date().getFullYear()));
-  return formatDayAs(day, isCurrentYear ? 'MMM d' : 'MMM d, yyyy');
+  return formatDayAs(day, isCurrentYear ? '%b %-d' : '%b %-d, %Y');
 }
 
 export function formatDayWithWeekday(day) {
-  return `${formatDayAs(day, 'EEE')}, ${formatDay(day)}`;
+  return `${formatDayAs(day, '%a')}, ${formatDay(day)}`;
 }
 
 export function formatDayRange({ firstDay, lastDay }) {
   if (firstDay === lastDay) return formatDay(firstDay);
   const isOneYear = firstDay.slice(0, 4) === lastDay.slice(0, 4);
-  if (isOneYear) return `${formatDayAs(firstDay, 'MMM d')} – ${formatDay(lastDay)}`;
-  return [firstDay, lastDay].map((day) => formatDayAs(day, 'MMM d, yyyy')).join(' – ');
+  if (isOneYear) return `${formatDayAs(firstDay, '%b %-d')} – ${formatDay(lastDay)}`;
+  return [firstDay, lastDay].map((day) => formatDayAs(day, '%b %-d, %Y')).join(' – ');
 }
 
 export function formatTime(time) {
-  return DateTime.fromMillis(time, { locale: LOCALE }).toFormat('h:mm a');
+  return timeFormat('%-I:%M %p')(new Date(time));
 }
 
 export function formatDateTime(time) {

@@ -21,21 +21,22 @@ export const ChartAxes = memo(function ChartAxes({ layout }) {
         d={valueTicks.map(({ y }) => `M${CHART_BOUNDS.left},${y}H${width}`).join('')}
         stroke={colors.divider}
       />
-      {valueTicks.map(({ label, y }) => (
-        <Text key={label} x={CHART_BOUNDS.left - 5} y={y + 4} textAnchor="end" {...LABEL_STYLE}>
+      {valueTicks.map(({ label, y }, index) => (
+        <Text key={index} x={CHART_BOUNDS.left - 5} y={y + 4} textAnchor="end" {...LABEL_STYLE}>
           {label}
         </Text>
       ))}
       <Text x={CHART_BOUNDS.left} y={CHART_BOUNDS.barsTop - 7} {...LABEL_STYLE}>
         Attempts
       </Text>
-      {dateTicks.map(({ day, x }) => (
-        <G key={day}>
-          <Path d={`M${x},${CHART_BOUNDS.barsBottom}v4`} stroke={colors.fieldBorder} />
-          <Text x={x} y={CHART_BOUNDS.height - 5} textAnchor="middle" {...LABEL_STYLE}>
-            {formatDayAs(day, spansYears ? 'MMM ’yy' : 'MMM d')}
-          </Text>
-        </G>
+      <Path
+        d={dateTicks.map(({ x }) => `M${x},${CHART_BOUNDS.barsBottom}v4`).join('')}
+        stroke={colors.fieldBorder}
+      />
+      {dateTicks.map(({ day, x }, index) => (
+        <Text key={index} x={x} y={CHART_BOUNDS.height - 5} textAnchor="middle" {...LABEL_STYLE}>
+          {formatDayAs(day, spansYears ? '%b ’%y' : '%b %-d')}
+        </Text>
       ))}
     </G>
   );

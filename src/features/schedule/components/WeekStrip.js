@@ -17,14 +17,14 @@ function DayButton({ day, assignmentCount, isToday, isSelected, onPress }) {
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      label={`${formatDayAs(day, 'EEEE, MMMM d')}, ${formatCount(assignmentCount, 'assignment')}`}
+      label={`${formatDayAs(day, '%A, %B %-d')}, ${formatCount(assignmentCount, 'assignment')}`}
       onPress={onPress}
       flex={1}
       alignItems="center"
       gap="$1"
     >
       <BarLabel color={isToday ? colors.cyan : colors.textSecondary} fontSize={12}>
-        {isToday ? 'Today' : formatDayAs(day, 'EEE')}
+        {isToday ? 'Today' : formatDayAs(day, '%a')}
       </BarLabel>
       <YStack
         width={38}
@@ -38,7 +38,7 @@ function DayButton({ day, assignmentCount, isToday, isSelected, onPress }) {
         {...(isSelected && SELECTED_STYLE)}
       >
         <BarLabel color={isSelected ? colors.cyan : colors.text} fontSize={15}>
-          {formatDayAs(day, 'd')}
+          {formatDayAs(day, '%-d')}
         </BarLabel>
       </YStack>
       <YStack
