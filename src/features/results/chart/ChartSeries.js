@@ -1,8 +1,11 @@
 import { isSmallSample } from 'arcbook-functions/domain/shooting.js';
 import { memo, useId } from 'react';
-import { Circle, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
+import { Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 import { colors } from '../../../theme/tokens.js';
 import { CHART_BOUNDS } from './chartLayout.js';
+
+/** A circle of radius 2.5 around the current position. */
+const DOT_PATH = 'm-2.5,0a2.5,2.5 0 1 0 5,0a2.5,2.5 0 1 0 -5,0';
 
 export const AVERAGE_LINE_STYLE = {
   stroke: colors.text,
@@ -14,10 +17,18 @@ export function getBarPath({ x, barTop }) {
   return `M${x},${CHART_BOUNDS.barsBottom}V${barTop}`;
 }
 
+/** One path for all `points`, since each SVG element is a native view. */
+function Dots({ points, fill }) {
+  if (points.length === 0) return null;
+  const path = points.map(({ x, y }) => `M${x},${y}${DOT_PATH}`).join('');
+  return <Path d={path} fill={fill} stroke={colors.cyan} />;
+}
+
 /** The attempt bars, the average and the percentage line. A hollow dot is a day with few shots. */
 export const ChartSeries = memo(function ChartSeries({ layout }) {
   const { width, points, linePath, areaPath, barWidth, hasDots, averageY } = layout;
   const gradientId = useId();
+  const dottedPoints = hasDots ? points : [];
 
   return (
     <G>
@@ -37,18 +48,8 @@ export const ChartSeries = memo(function ChartSeries({ layout }) {
         strokeWidth={hasDots ? 2 : 1.25}
         strokeLinejoin="round"
       />
-      {hasDots
-        ? points.map((point) => (
-            <Circle
-              key={point.day}
-              cx={point.x}
-              cy={point.y}
-              r={2.5}
-              fill={isSmallSample(point) ? colors.navy : colors.cyan}
-              stroke={colors.cyan}
-            />
-          ))
-        : null}
+      <Dots points={dottedPoints.filter((point) => !isSmallSample(point))} fill={colors.cyan} />
+      <Dots points={dottedPoints.filter(isSmallSample)} fill={colors.navy} />
     </G>
   );
 });
