@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { XStack } from 'tamagui';
 import { Field } from './Field.js';
 import { Body } from './Text.js';
@@ -7,7 +8,15 @@ import { Touchable } from './Touchable.js';
  * Wrapping radio buttons for `options`, an array of `{value, label}`. `optionStyle` holds Tamagui
  * style props for each button.
  */
-export function ChoiceGroup({ label, options, value, onChange, error, hint, optionStyle }) {
+export const ChoiceGroup = memo(function ChoiceGroup({
+  label,
+  options,
+  value,
+  onChange,
+  error,
+  hint,
+  optionStyle,
+}) {
   return (
     <Field label={label} error={error} hint={hint}>
       <XStack role="radiogroup" aria-label={label} flexWrap="wrap" gap="$2">
@@ -40,4 +49,4 @@ export function ChoiceGroup({ label, options, value, onChange, error, hint, opti
       </XStack>
     </Field>
   );
-}
+});

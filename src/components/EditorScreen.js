@@ -1,7 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
-import { useFormState } from 'react-hook-form';
-import { ConfirmDialog } from './ConfirmDialog.js';
+import { EditorExit } from './EditorExit.js';
 import { StackScreen } from './StackScreen.js';
 import { SubmitButton } from './SubmitButton.js';
 
@@ -17,36 +14,10 @@ export function EditorScreen({
   children,
   ...screenProps
 }) {
-  const navigation = useNavigation();
-  const { isDirty } = useFormState({ control: form.control });
-  const [blockedAction, setBlockedAction] = useState(null);
-  const isFinished = form.isDone || isItemDeleted;
-
-  usePreventRemove(isDirty && !isFinished, ({ data }) => setBlockedAction(data.action));
-
-  const exitScreen = useEffectEvent(() => (onExit ? onExit() : navigation.goBack()));
-  useEffect(() => {
-    if (isFinished) exitScreen();
-  }, [isFinished]);
-
-  function discardChanges() {
-    setBlockedAction(null);
-    navigation.dispatch(blockedAction);
-  }
-
   return (
     <StackScreen footer={<SubmitButton form={form} label={saveLabel} />} {...screenProps}>
       {children}
-      <ConfirmDialog
-        isOpen={blockedAction !== null}
-        isDestructive
-        title="Discard changes?"
-        message="What you changed here hasn’t been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={discardChanges}
-        onCancel={() => setBlockedAction(null)}
-      />
+      <EditorExit form={form} isItemDeleted={isItemDeleted} onExit={onExit} />
     </StackScreen>
   );
 }

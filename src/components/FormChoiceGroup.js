@@ -3,17 +3,13 @@ import { ChoiceGroup } from './ChoiceGroup.js';
 
 /** A ChoiceGroup bound to the react-hook-form field `name`. `onValueChange` runs after the form updates. */
 export function FormChoiceGroup({ control, name, onValueChange, ...props }) {
-  const { field, fieldState } = useController({ control, name });
-
-  function handleChange(value) {
-    field.onChange(value);
-    onValueChange?.(value);
-  }
+  const rules = { onChange: ({ target }) => onValueChange?.(target.value) };
+  const { field, fieldState } = useController({ control, name, rules });
 
   return (
     <ChoiceGroup
       value={field.value}
-      onChange={handleChange}
+      onChange={field.onChange}
       error={fieldState.error?.message}
       {...props}
     />

@@ -1,6 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { XStack } from 'tamagui';
 import { fontFamilies } from '../theme/fonts.js';
@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
 });
 
 /** A labelled text input. `isPassword` adds a visibility toggle; `ref` and other props go to TextInput. */
-export function TextField({
+export const TextField = memo(function TextField({
   label,
   error,
   hint,
@@ -90,4 +90,4 @@ export function TextField({
       </XStack>
     </Field>
   );
-}
+});

@@ -1,5 +1,6 @@
 import { LIMITS } from 'arcbook-functions/domain/limits.js';
 import { drillSchema } from 'arcbook-functions/domain/schemas.js';
+import { memo } from 'react';
 import { FormChoiceGroup } from '../../components/FormChoiceGroup.js';
 import { FormTextField } from '../../components/FormTextField.js';
 import { QueryFallbackScreen } from '../../components/QueryFallbackScreen.js';
@@ -31,7 +32,7 @@ function toFormValues({ name, zone, shotType, targetAttempts, timeLimitMin, note
   };
 }
 
-function DrillForm({ original }) {
+const DrillForm = memo(function DrillForm({ original }) {
   const form = useLibraryItemForm({
     kind: 'drill',
     original,
@@ -89,7 +90,7 @@ function DrillForm({ original }) {
       />
     </LibraryItemEditor>
   );
-}
+});
 
 export function DrillEditorScreen({ route }) {
   const drillId = route.params?.drillId;

@@ -1,5 +1,6 @@
 import { LIMITS } from 'arcbook-functions/domain/limits.js';
 import { workoutSchema } from 'arcbook-functions/domain/schemas.js';
+import { memo } from 'react';
 import { useAnimatedRef } from 'react-native-reanimated';
 import { FormTextField } from '../../components/FormTextField.js';
 import { QueryFallbackScreen } from '../../components/QueryFallbackScreen.js';
@@ -11,7 +12,7 @@ import { useOriginalItem } from './useOriginalItem.js';
 
 const NEW_WORKOUT = { name: '', description: '', drillIds: [] };
 
-function WorkoutForm({ original }) {
+const WorkoutForm = memo(function WorkoutForm({ original }) {
   const scrollRef = useAnimatedRef();
   const { name, description, drillIds } = original ?? NEW_WORKOUT;
   const form = useLibraryItemForm({
@@ -40,7 +41,7 @@ function WorkoutForm({ original }) {
       <WorkoutDrillsField control={form.control} scrollRef={scrollRef} />
     </LibraryItemEditor>
   );
-}
+});
 
 export function WorkoutEditorScreen({ route }) {
   const workoutId = route.params?.workoutId;

@@ -89,7 +89,8 @@ export async function openOutbox({ storage, coachId, sendEntry }) {
     const entry = { sequence: lastSequence, edit, label, isOwner, refusal: null };
     await rows.saveEntry(entry);
     store.setState({ entries: [...getEntries(), entry] });
-    flush();
+    // Sending starts in a later task, so that the screen shows the edit first.
+    setTimeout(flush);
   }
 
   function close() {

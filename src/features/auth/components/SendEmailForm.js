@@ -1,5 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import MailCheck from 'lucide-react-native/icons/mail-check';
+import { useStore } from 'zustand';
 import { Banner } from '../../../components/Banner.js';
 import { FormEmailField } from '../../../components/FormEmailField.js';
 import { SubmitButton } from '../../../components/SubmitButton.js';
@@ -19,13 +20,12 @@ export function SendEmailForm({ title, message, buttonLabel, sentMessage, sendEm
     defaultValues: { email: route.params?.email ?? '' },
     onSubmit: ({ email }) => sendEmail(auth, email),
   });
+  const { isDone } = useStore(form.submissionStore);
 
   return (
     <AuthLayout title={title} message={message}>
       <FormEmailField control={form.control} enterKeyHint="send" onSubmitEditing={form.submit} />
-      {form.isDone ? (
-        <Banner icon={MailCheck} title="Check your email" message={sentMessage} />
-      ) : null}
+      {isDone ? <Banner icon={MailCheck} title="Check your email" message={sentMessage} /> : null}
       <SubmitButton form={form} label={buttonLabel} />
       <TextLink label="Back to sign in" onPress={() => navigation.goBack()} />
     </AuthLayout>
