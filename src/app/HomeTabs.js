@@ -7,6 +7,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Users from 'lucide-react-native/icons/users';
 import { YStack } from 'tamagui';
 import { Backdrop } from '../components/Backdrop.js';
+import { Icon } from '../components/Icon.js';
 import { TabBar } from '../components/TabBar.js';
 import { FeedScreen } from '../features/feed/FeedScreen.js';
 import { useHasUnreadEvents } from '../features/feed/services.js';
@@ -15,13 +16,14 @@ import { TeamStatsScreen } from '../features/results/TeamStatsScreen.js';
 import { RosterScreen } from '../features/roster/RosterScreen.js';
 import { ScheduleScreen } from '../features/schedule/ScheduleScreen.js';
 import { TeamHeader } from '../features/teams/components/TeamHeader.js';
+import { SyncNotice } from './notices/SyncNotice.js';
 
 const Tab = createBottomTabNavigator();
 
 const TAB_OPTIONS = { headerShown: false, sceneStyle: { backgroundColor: 'transparent' } };
 
-function createTabOptions(title, Icon) {
-  return { title, tabBarIcon: ({ color, size }) => <Icon color={color} size={size} /> };
+function createTabOptions(title, icon) {
+  return { title, tabBarIcon: ({ color, size }) => <Icon icon={icon} color={color} size={size} /> };
 }
 
 /** The tabs are transparent over one Backdrop, so each must hide while another is selected. */
@@ -41,6 +43,7 @@ export function HomeTabs() {
   return (
     <Backdrop>
       <TeamHeader />
+      <SyncNotice />
       <Tab.Navigator
         screenOptions={TAB_OPTIONS}
         screenLayout={({ route, children }) => <TabScene routeKey={route.key}>{children}</TabScene>}

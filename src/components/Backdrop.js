@@ -4,14 +4,18 @@ import { YStack } from 'tamagui';
 import { colors } from '../theme/tokens.js';
 import { Halo } from './Halo.js';
 
-const GRADIENT_COLORS = [colors.navy, colors.black];
+const BACKGROUND = (
+  <>
+    <LinearGradient colors={[colors.navy, colors.black]} style={StyleSheet.absoluteFill} />
+    <Halo />
+  </>
+);
 
 /** Fills its parent with the gradient background and halo, behind `children`. */
 export function Backdrop({ children }) {
   return (
     <YStack flex={1} backgroundColor="$navy">
-      <LinearGradient colors={GRADIENT_COLORS} style={StyleSheet.absoluteFill} />
-      <Halo />
+      {BACKGROUND}
       {children}
     </YStack>
   );

@@ -1,5 +1,6 @@
 import { XStack, YStack } from 'tamagui';
 import { colors } from '../theme/tokens.js';
+import { Icon } from './Icon.js';
 import { Body, Detail } from './Text.js';
 import { TextLink } from './TextLink.js';
 
@@ -10,7 +11,7 @@ const TONES = {
 
 /** A compact notice with an optional action. `tone` is info or danger. Takes Tamagui style props. */
 export function Banner({
-  icon: Icon,
+  icon,
   title,
   message,
   tone = 'info',
@@ -31,7 +32,7 @@ export function Banner({
       borderRadius="$control"
       {...styleProps}
     >
-      {Icon ? <Icon aria-hidden color={iconColor} size={18} /> : null}
+      {icon ? <Icon icon={icon} color={iconColor} size={18} /> : null}
       <YStack flex={1} paddingVertical="$2">
         {title ? (
           <Body isProportional weight="semibold">

@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { Text } from 'react-native';
 import { fontFamilies } from '../theme/fonts.js';
 
 /** A single-line label for an equal-width cell. It shrinks to fit at large font scales. */
-export function BarLabel({ color, fontSize, children }) {
+export const BarLabel = memo(function BarLabel({ color, fontSize, children }) {
   return (
     <Text
       adjustsFontSizeToFit
@@ -13,4 +14,4 @@ export function BarLabel({ color, fontSize, children }) {
       {children}
     </Text>
   );
-}
+});

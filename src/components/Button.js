@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { XStack } from 'tamagui';
 import { colors, glows, radii } from '../theme/tokens.js';
+import { Icon } from './Icon.js';
 import { Body } from './Text.js';
 import { Touchable } from './Touchable.js';
 
@@ -17,12 +18,14 @@ const VARIANTS = {
   },
 };
 
-const GRADIENT_PROPS = {
-  colors: [colors.cyan, colors.blue],
-  start: { x: 0, y: 0.5 },
-  end: { x: 1, y: 0.5 },
-  style: [StyleSheet.absoluteFill, { borderRadius: radii.control }],
-};
+const GRADIENT = (
+  <LinearGradient
+    colors={[colors.cyan, colors.blue]}
+    start={{ x: 0, y: 0.5 }}
+    end={{ x: 1, y: 0.5 }}
+    style={[StyleSheet.absoluteFill, { borderRadius: radii.control }]}
+  />
+);
 
 /**
  * `variant` is primary, secondary or danger, and `icon` is a lucide component. `isBusy` shows a
@@ -31,7 +34,7 @@ const GRADIENT_PROPS = {
 export function Button({
   label,
   variant = 'primary',
-  icon: Icon,
+  icon,
   isBusy = false,
   isDisabled = false,
   isCompact = false,
@@ -52,10 +55,10 @@ export function Button({
       {...frameStyle}
       {...props}
     >
-      {variant === 'primary' ? <LinearGradient {...GRADIENT_PROPS} /> : null}
+      {variant === 'primary' ? GRADIENT : null}
       <XStack alignItems="center" justifyContent="center" gap="$2">
         {isBusy ? <ActivityIndicator aria-hidden color={color} /> : null}
-        {Icon && !isBusy ? <Icon aria-hidden color={color} size={18} strokeWidth={2.5} /> : null}
+        {icon && !isBusy ? <Icon icon={icon} color={color} size={18} strokeWidth={2.5} /> : null}
         <Body
           isProportional
           weight="bold"

@@ -1,10 +1,10 @@
-import { memo, useId } from 'react';
+import { useId } from 'react';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { YStack } from 'tamagui';
 import { colors } from '../theme/tokens.js';
 
 /** The faint radial gradient at the top of a Backdrop. */
-export const Halo = memo(function Halo() {
+export function Halo() {
   const gradientId = useId();
 
   return (
@@ -21,4 +21,4 @@ export const Halo = memo(function Halo() {
       </Svg>
     </YStack>
   );
-});
+}

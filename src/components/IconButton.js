@@ -1,8 +1,9 @@
 import { colors } from '../theme/tokens.js';
+import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
 
 /** An icon-only button. `label` is its accessible name; other props go to Touchable. */
-export function IconButton({ icon: Icon, label, color = colors.text, ...props }) {
+export function IconButton({ icon, label, color = colors.text, ...props }) {
   return (
     <Touchable
       label={label}
@@ -11,7 +12,7 @@ export function IconButton({ icon: Icon, label, color = colors.text, ...props })
       borderRadius="$round"
       {...props}
     >
-      <Icon aria-hidden color={color} size={22} />
+      <Icon icon={icon} color={color} size={22} />
     </Touchable>
   );
 }

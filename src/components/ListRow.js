@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { YStack } from 'tamagui';
 import { colors } from '../theme/tokens.js';
 import { Card } from './Card.js';
+import { Icon } from './Icon.js';
 import { CardTitle, Detail } from './Text.js';
 
 /**
@@ -13,7 +14,7 @@ export function ListRow({
   subtitle,
   left,
   right,
-  actionIcon: ActionIcon = ChevronRight,
+  actionIcon = ChevronRight,
   onPress,
   ...props
 }) {
@@ -38,8 +39,8 @@ export function ListRow({
       </YStack>
       {right}
       {onPress ? (
-        <YStack aria-hidden marginHorizontal={-6}>
-          <ActionIcon color={colors.textSecondary} size={18} />
+        <YStack marginHorizontal={-6}>
+          <Icon icon={actionIcon} color={colors.textSecondary} size={18} />
         </YStack>
       ) : null}
     </Card>

@@ -23,7 +23,7 @@ export const listContentStyle = { ...screenContentStyle, gap: space[2] };
 /**
  * The layout of a screen: `header`, the ScreenNoticeContext element, content and a pinned `footer`.
  * With `isScrollable={false}` the content has no padding: the child applies `listContentStyle`.
- * With `hasTabBar`, the navigator supplies the header, the Backdrop and the top inset.
+ * With `hasTabBar`, the navigator supplies the header, the notice, the Backdrop and the top inset.
  */
 export function Screen({
   header,
@@ -45,7 +45,7 @@ export function Screen({
       paddingBottom={footer ? 0 : bottomInset}
     >
       {header}
-      {notice}
+      {hasTabBar ? null : notice}
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollRef}

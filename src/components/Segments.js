@@ -1,7 +1,32 @@
+import { memo } from 'react';
 import { XStack } from 'tamagui';
 import { colors } from '../theme/tokens.js';
 import { BarLabel } from './BarLabel.js';
 import { Touchable } from './Touchable.js';
+
+const Segment = memo(function Segment({ option, isSelected, onSelect }) {
+  return (
+    <Touchable
+      role="radio"
+      label={option.label}
+      aria-checked={isSelected}
+      onPress={() => onSelect(option.value)}
+      flex={1}
+      alignItems="center"
+      justifyContent="center"
+      paddingHorizontal="$1"
+      paddingTop="$0.5"
+      backgroundColor={isSelected ? '$selectedFill' : 'transparent'}
+      borderBottomWidth={2}
+      borderColor={isSelected ? '$cyan' : 'transparent'}
+      outlineOffset={-2}
+    >
+      <BarLabel color={isSelected ? colors.cyan : colors.textSecondary} fontSize={14}>
+        {option.label}
+      </BarLabel>
+    </Touchable>
+  );
+});
 
 /** A segmented control for `options`, an array of `{value, label}`. `label` is its accessible name. */
 export function Segments({ label, options, value, onChange }) {
@@ -13,31 +38,14 @@ export function Segments({ label, options, value, onChange }) {
       borderRadius="$control"
       overflow="hidden"
     >
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            label={option.label}
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            flex={1}
-            alignItems="center"
-            justifyContent="center"
-            paddingHorizontal="$1"
-            paddingTop="$0.5"
-            backgroundColor={isSelected ? '$selectedFill' : 'transparent'}
-            borderBottomWidth={2}
-            borderColor={isSelected ? '$cyan' : 'transparent'}
-            outlineOffset={-2}
-          >
-            <BarLabel color={isSelected ? colors.cyan : colors.textSecondary} fontSize={14}>
-              {option.label}
-            </BarLabel>
-          </Touchable>
-        );
-      })}
+      {options.map((option) => (
+        <Segment
+          key={option.value}
+          option={option}
+          isSelected={option.value === value}
+          onSelect={onChange}
+        />
+      ))}
     </XStack>
   );
 }

@@ -1,31 +1,20 @@
-import { Pressable, StyleSheet } from 'react-native';
 import { usePropsAndStyle } from 'tamagui';
+import { PlainTouchable } from './PlainTouchable.js';
 
-const styles = StyleSheet.create({
-  pressed: { opacity: 0.6 },
-  disabled: { opacity: 0.45 },
-});
-
-/**
- * The base of everything tappable: a 44px Pressable with pressed feedback. Takes Tamagui style
- * props and Pressable props. `label` is the accessible name; it defaults to the text inside.
- */
-export function Touchable({ label, role = 'button', isDisabled, testID, children, ...props }) {
-  const [pressableProps, style] = usePropsAndStyle(
-    { minHeight: '$touchTarget', minWidth: '$touchTarget', ...props },
-    { resolveValues: 'value' },
-  );
+/** A PlainTouchable that takes Tamagui style props. */
+export function Touchable({ label, role, isDisabled, testID, children, ...props }) {
+  const [pressableProps, style] = usePropsAndStyle(props, { resolveValues: 'value' });
 
   return (
-    <Pressable
+    <PlainTouchable
+      label={label}
       role={role}
-      aria-label={label}
-      disabled={isDisabled}
+      isDisabled={isDisabled}
       testID={testID}
       {...pressableProps}
-      style={({ pressed }) => [isDisabled && styles.disabled, style, pressed && styles.pressed]}
+      style={style}
     >
       {children}
-    </Pressable>
+    </PlainTouchable>
   );
 }

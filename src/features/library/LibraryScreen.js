@@ -1,6 +1,7 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import Target from 'lucide-react-native/icons/target';
+import { memo, useCallback } from 'react';
 import { FlatList } from 'react-native';
 import { YStack } from 'tamagui';
 import { Button } from '../../components/Button.js';
@@ -10,6 +11,7 @@ import { ListRow } from '../../components/ListRow.js';
 import { QueryFallback } from '../../components/QueryFallback.js';
 import { listContentStyle, Screen } from '../../components/Screen.js';
 import { Segments } from '../../components/Segments.js';
+import { useRouteParams } from '../../hooks/useRouteParams.js';
 import { formatCount, joinDetails } from '../../lib/formatText.js';
 import { toOptions, ZONE_LABELS } from '../../lib/labels.js';
 import { describeVolume } from './descriptions.js';
@@ -35,12 +37,21 @@ const SEGMENTS = {
   },
 };
 
-export function LibraryScreen({ navigation, route }) {
+const LibraryRow = memo(function LibraryRow({ itemId, name, description, onOpen }) {
+  return <ListRow title={name} subtitle={description} onPress={() => onOpen(itemId)} />;
+});
+
+export function LibraryScreen({ navigation }) {
   const library = useLibrary();
-  const segment = route.params?.segment === 'drills' ? 'drills' : 'workouts';
+  const [params, setParams] = useRouteParams();
+  const segment = params.segment === 'drills' ? 'drills' : 'workouts';
   const { kind, icon, emptyMessage, getEditorRoute, describeItem } = SEGMENTS[segment];
   const items = library[segment];
-  const openEditor = (itemId) => navigation.navigate(...getEditorRoute(itemId));
+  const openEditor = useCallback(
+    (itemId) => navigation.navigate(...getEditorRoute(itemId)),
+    [navigation, getEditorRoute],
+  );
+  const selectSegment = useCallback((value) => setParams({ segment: value }), [setParams]);
 
   const listHeader = (
     <YStack gap="$4">
@@ -48,7 +59,7 @@ export function LibraryScreen({ navigation, route }) {
         label="Library"
         options={SEGMENT_OPTIONS}
         value={segment}
-        onChange={(value) => navigation.setParams({ segment: value })}
+        onChange={selectSegment}
       />
       {items.length > 0 ? (
         <ListHeader
@@ -75,10 +86,11 @@ export function LibraryScreen({ navigation, route }) {
       <FlatList
         data={items}
         renderItem={({ item }) => (
-          <ListRow
-            title={item.name}
-            subtitle={describeItem(item, library)}
-            onPress={() => openEditor(item.id)}
+          <LibraryRow
+            itemId={item.id}
+            name={item.name}
+            description={describeItem(item, library)}
+            onOpen={openEditor}
           />
         )}
         ListHeaderComponent={listHeader}

@@ -1,21 +1,16 @@
 import Funnel from 'lucide-react-native/icons/funnel';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useCallback, useDeferredValue, useRef, useState } from 'react';
+import { useCallback, useRef } from 'react';
 import { Banner } from '../../components/Banner.js';
 import { IconButton } from '../../components/IconButton.js';
-import { QueryFallback } from '../../components/QueryFallback.js';
 import { QueryFallbackScreen } from '../../components/QueryFallbackScreen.js';
 import { StackScreen } from '../../components/StackScreen.js';
+import { useRouteParams } from '../../hooks/useRouteParams.js';
 import { joinDetails } from '../../lib/formatText.js';
 import { POSITION_LABELS } from '../../lib/labels.js';
 import { useLibrary } from '../library/services.js';
 import { useRosterEntry } from '../roster/services.js';
-import { TrendCard } from './chart/TrendCard.js';
-import { HeadlineFigures } from './components/HeadlineFigures.js';
-import { PlayerBreakdown } from './components/PlayerBreakdown.js';
-import { TimeFrameSelector } from './components/TimeFrameSelector.js';
-import { usePlayerReport } from './usePlayerReport.js';
-import { useTimeFrame } from './useTimeFrame.js';
+import { PlayerReport } from './components/PlayerReport.js';
 
 function describePlayer({ jersey, position, removedAt }) {
   return joinDetails(
@@ -25,23 +20,18 @@ function describePlayer({ jersey, position, removedAt }) {
   );
 }
 
-export function PlayerDetailScreen({ navigation, route }) {
-  const { playerId, workout: sourceId } = route.params;
+export function PlayerDetailScreen({ navigation }) {
+  const [{ playerId, workout: sourceId }, setParams] = useRouteParams();
   const { status: rosterStatus, rosterEntry } = useRosterEntry(playerId);
   const { getItemName } = useLibrary();
-  const { frame, range, setFrame } = useTimeFrame();
-  const report = usePlayerReport({ playerId, range, sourceId });
-  const [metric, setMetric] = useState('fg');
   const scrollRef = useRef(null);
-  // The sections below the chart start off screen, so they render after the first paint.
-  const deferredReport = useDeferredValue(report, null);
 
   const setSourceId = useCallback(
     (workout) => {
-      navigation.setParams({ workout });
+      setParams({ workout });
       scrollRef.current.scrollTo({ y: 0 });
     },
-    [navigation],
+    [setParams],
   );
 
   if (!rosterEntry) return <QueryFallbackScreen title="Player" status={rosterStatus} />;
@@ -72,24 +62,7 @@ export function PlayerDetailScreen({ navigation, route }) {
       pinned={filterBanner}
       scrollRef={scrollRef}
     >
-      <TimeFrameSelector frame={frame} range={range} onChange={setFrame} />
-      {report.status === 'ready' ? (
-        <>
-          <HeadlineFigures
-            line={report.line}
-            previousLine={report.previousLine}
-            range={range}
-            metric={metric}
-            onSelect={setMetric}
-          />
-          <TrendCard report={report} metric={metric} playerId={playerId} />
-          {deferredReport?.status === 'ready' ? (
-            <PlayerBreakdown report={deferredReport} onSelectSource={setSourceId} />
-          ) : null}
-        </>
-      ) : (
-        <QueryFallback status={report.status} />
-      )}
+      <PlayerReport playerId={playerId} sourceId={sourceId} onSelectSource={setSourceId} />
     </StackScreen>
   );
 }

@@ -3,6 +3,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useCallback, useState } from 'react';
 import { SectionList } from 'react-native';
 import { XStack, YStack } from 'tamagui';
+import { Deferred } from '../../components/Deferred.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { FewShotsNote } from '../../components/FewShotsNote.js';
 import { Note } from '../../components/Note.js';
@@ -20,6 +21,7 @@ import { toFrameParams, useTimeFrame } from './useTimeFrame.js';
 
 const NAME_COLUMN = { key: 'name', heading: 'Sort by name', name: 'name' };
 const CONTENT_STYLE = { ...listContentStyle, gap: 0 };
+const ROWS_PER_SCREEN = 8;
 
 export function TeamStatsScreen({ navigation }) {
   const roster = useRoster();
@@ -53,7 +55,7 @@ export function TeamStatsScreen({ navigation }) {
   const formerRows = sortedRows.filter(({ rosterEntry }) => rosterEntry.removedAt !== null);
   const hasFormerShots = formerRows.some((row) => row.shots.attempted > 0);
 
-  function renderRow({ item: row }) {
+  function renderRow(row) {
     if (row === total) {
       return (
         <StatsRow
@@ -83,6 +85,10 @@ export function TeamStatsScreen({ navigation }) {
     );
   }
 
+  function renderItem({ item, index }) {
+    return index < ROWS_PER_SCREEN ? renderRow(item) : <Deferred>{renderRow(item)}</Deferred>;
+  }
+
   const listHeader = (
     <>
       <TimeFrameSelector frame={frame} range={range} onChange={setFrame} />
@@ -106,14 +112,15 @@ export function TeamStatsScreen({ navigation }) {
     <Screen hasTabBar isScrollable={false}>
       <SectionList
         stickySectionHeadersEnabled
-        initialNumToRender={8}
+        initialNumToRender={ROWS_PER_SCREEN}
         windowSize={3}
         sections={
           status === 'ready' ? [{ key: 'table', data: [total, ...currentRows, ...formerRows] }] : []
         }
-        keyExtractor={(row) => row.rosterEntry?.id ?? 'team'}
+        // Rows hold no state. Keyed by rank, a new order updates them instead of remounting them.
+        keyExtractor={(_, index) => String(index)}
         renderSectionHeader={() => <StatsHeader sort={sort} onSort={setSort} />}
-        renderItem={renderRow}
+        renderItem={renderItem}
         ListHeaderComponent={listHeader}
         ListFooterComponent={status === 'ready' ? listFooter : null}
         ListEmptyComponent={<QueryFallback status={status} />}

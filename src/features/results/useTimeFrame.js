@@ -1,6 +1,6 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
 import { getFrameRange, isValidFrame } from 'arcbook-functions/domain/timeFrames.js';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
+import { useRouteParams } from '../../hooks/useRouteParams.js';
 import { useToday } from '../../hooks/useToday.js';
 
 export const DEFAULT_FRAME = { kind: '30d' };
@@ -17,16 +17,12 @@ export function useFrameRange(frame) {
 
 /** Returns {frame, range, setFrame}. The frame is kept in the route's params, and so in its URL. */
 export function useTimeFrame() {
-  const navigation = useNavigation();
-  const { frame: kind, from: firstDay, to: lastDay } = useRoute().params ?? {};
+  const [{ frame: kind, from: firstDay, to: lastDay }, setParams] = useRouteParams();
   const frame = useMemo(() => {
     const requestedFrame = { kind, firstDay, lastDay };
     return isValidFrame(requestedFrame) ? requestedFrame : DEFAULT_FRAME;
   }, [kind, firstDay, lastDay]);
+  const setFrame = useCallback((nextFrame) => setParams(toFrameParams(nextFrame)), [setParams]);
 
-  return {
-    frame,
-    range: useFrameRange(frame),
-    setFrame: (nextFrame) => navigation.setParams(toFrameParams(nextFrame)),
-  };
+  return { frame, range: useFrameRange(frame), setFrame };
 }

@@ -47,7 +47,7 @@ export function AssignScreen({ navigation }) {
   const { teamId } = useTeam();
   const library = useLibrary();
   const roster = useRoster();
-  const selectedDay = useSelectedDay();
+  const [selectedDay] = useSelectedDay();
   const scrollRef = useRef(null);
 
   function saveAssignments(values) {

@@ -12,10 +12,9 @@ import { useSelectedDay } from './useSelectedDay.js';
 
 export function ScheduleScreen({ navigation }) {
   const today = useToday();
-  const selectedDay = useSelectedDay();
+  const [selectedDay, selectDay] = useSelectedDay();
   const { status, assignments, week } = useWeekAssignments(selectedDay);
   const assignmentsByDay = groupBy(assignments, (assignment) => getDay(assignment.dueAt));
-  const selectDay = (day) => navigation.setParams({ day });
   const openAssign = () => navigation.navigate('Assign', { day: selectedDay });
 
   return (

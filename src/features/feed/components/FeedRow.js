@@ -9,6 +9,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { memo } from 'react';
 import { YStack } from 'tamagui';
 import { Card } from '../../../components/Card.js';
+import { Icon } from '../../../components/Icon.js';
 import { Note } from '../../../components/Note.js';
 import { Body } from '../../../components/Text.js';
 import { useSession } from '../../../hooks/useSession.js';
@@ -52,7 +53,7 @@ const EVENT_TYPES = {
 export const FeedRow = memo(function FeedRow({ event }) {
   const navigation = useNavigation();
   const { account, sync } = useSession();
-  const { icon: Icon, color, getRoute, getDetail } = EVENT_TYPES[event.type];
+  const { icon, color, getRoute, getDetail } = EVENT_TYPES[event.type];
   const isEventUnread = isUnread(event, account.id);
   const headline = formatEventHeadline(event);
   const detail = getDetail?.(event);
@@ -76,7 +77,7 @@ export const FeedRow = memo(function FeedRow({ event }) {
       paddingVertical="$3"
       paddingHorizontal={14}
     >
-      <Icon aria-hidden color={color} size={22} />
+      <Icon icon={icon} color={color} size={22} />
       <YStack flex={1} gap="$0.5">
         <Body isProportional weight={isEventUnread ? 'semibold' : 'regular'}>
           {headline}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { getDayRange } from 'arcbook-functions/domain/days.js';
 import { getAssignmentRows } from 'arcbook-functions/domain/playerStats.js';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Icon } from '../../../components/Icon.js';
 import { Note } from '../../../components/Note.js';
 import { Body } from '../../../components/Text.js';
 import { Touchable } from '../../../components/Touchable.js';
@@ -33,7 +34,7 @@ export function DayResults({ day, sessions, playerId }) {
           {getItemName(sourceId)}
         </Body>
         <Note>{formatTime(startedAt)}</Note>
-        <ChevronRight aria-hidden color={colors.textSecondary} size={18} />
+        <Icon icon={ChevronRight} color={colors.textSecondary} size={18} />
       </Touchable>
     ),
   );

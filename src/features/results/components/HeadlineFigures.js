@@ -4,6 +4,7 @@ import {
   getPercentDifference,
   isSmallSample,
 } from 'arcbook-functions/domain/shooting.js';
+import { memo } from 'react';
 import { XStack, YStack } from 'tamagui';
 import { Card } from '../../../components/Card.js';
 import { Note } from '../../../components/Note.js';
@@ -61,7 +62,13 @@ function MetricTile({ label, tally, difference, isSelected, onPress }) {
 }
 
 /** The four percentages; the selected `metric` is the one charted. `previousLine` may be null. */
-export function HeadlineFigures({ line, previousLine, range, metric, onSelect }) {
+export const HeadlineFigures = memo(function HeadlineFigures({
+  line,
+  previousLine,
+  range,
+  metric,
+  onSelect,
+}) {
   const differences = METRICS.map(
     (key) => previousLine && getPercentDifference(line[key], previousLine[key]),
   );
@@ -88,4 +95,4 @@ export function HeadlineFigures({ line, previousLine, range, metric, onSelect })
       ) : null}
     </YStack>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { XStack, YStack } from 'tamagui';
 import { BarLabel } from '../../../components/BarLabel.js';
 import { Touchable } from '../../../components/Touchable.js';
@@ -5,7 +6,12 @@ import { colors } from '../../../theme/tokens.js';
 import { STATS_COLUMNS } from './statsColumns.js';
 
 /** `sort` is {column, isDescending}. Tapping the sorted column again reverses it. */
-export function SortButton({ column: { key, heading, name }, sort, onSort, ...styleProps }) {
+export const SortButton = memo(function SortButton({
+  column: { key, heading, name },
+  sort,
+  onSort,
+  ...styleProps
+}) {
   const isSorted = sort.column === key;
   const direction = sort.isDescending ? 'descending' : 'ascending';
   const arrow = sort.isDescending ? '↓' : '↑';
@@ -24,9 +30,9 @@ export function SortButton({ column: { key, heading, name }, sort, onSort, ...st
       </BarLabel>
     </Touchable>
   );
-}
+});
 
-export function StatsHeader({ sort, onSort }) {
+export const StatsHeader = memo(function StatsHeader({ sort, onSort }) {
   return (
     <YStack paddingBottom="$2">
       <XStack
@@ -48,4 +54,4 @@ export function StatsHeader({ sort, onSort }) {
       </XStack>
     </YStack>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { isValidFrame } from 'arcbook-functions/domain/timeFrames.js';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { XStack, YStack } from 'tamagui';
 import { DateField } from '../../../components/DateField.js';
 import { InlineError } from '../../../components/InlineError.js';
@@ -52,7 +52,7 @@ function CustomRangeFields({ frame, onChange }) {
   );
 }
 
-export function TimeFrameSelector({ frame, range, onChange }) {
+export const TimeFrameSelector = memo(function TimeFrameSelector({ frame, range, onChange }) {
   const defaultRange = useFrameRange(DEFAULT_FRAME);
 
   function selectKind(kind) {
@@ -71,4 +71,4 @@ export function TimeFrameSelector({ frame, range, onChange }) {
       {frame.kind === 'custom' ? <CustomRangeFields frame={frame} onChange={onChange} /> : null}
     </YStack>
   );
-}
+});
