@@ -34,7 +34,7 @@ function createNodeProject(displayName, directories, setupFilesAfterEnv = []) {
     testEnvironment: 'node',
     testMatch: matchTests(directories),
     transform: createBabelTransform({ name: 'metro', platform: 'web', isServer: true }),
-    transformIgnorePatterns: ['/node_modules/(?!d3-time)'],
+    transformIgnorePatterns: ['/node_modules/(?!d3-|internmap)'],
     setupFilesAfterEnv,
   };
 }
