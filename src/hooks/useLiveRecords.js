@@ -21,16 +21,6 @@ function getStatus(queryState, isOffline) {
   return isOffline ? 'unavailable' : 'loading';
 }
 
-/** A denial can arrive without the memberships snapshot that closes the team and purges its data. */
-function useMembershipRecheck(deniedTeamId) {
-  const { sync } = useSession();
-  useEffect(() => {
-    if (!deniedTeamId) return;
-    // It fails only after sign-out or offline, and reconnecting delivers the snapshot anyway.
-    sync.refreshQuery({ ...sync.membershipsSpec, teamId: deniedTeamId }).catch(() => {});
-  }, [sync, deniedTeamId]);
-}
-
 /** Returns {status, records} over several query specs, without pending edits. */
 export function useServerRecords(specs) {
   const { liveQueries } = useSession().sync;
@@ -48,7 +38,6 @@ export function useServerRecords(specs) {
     useShallow((statesByKey) => keys.map((key) => statesByKey[key])),
   );
   const status = combineStatuses(...queryStates.map((state) => getStatus(state, isOffline)));
-  useMembershipRecheck(status === 'denied' ? specs[0].teamId : null);
   // Some of the queries alone would give a partial total, so there are no records until all load.
   const records = useMemo(
     () => (status === 'ready' ? queryStates.flatMap((state) => state.records) : NO_RECORDS),

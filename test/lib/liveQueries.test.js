@@ -10,6 +10,7 @@ const RELEASE_DELAY_MS = 5 * 60 * 1000;
 let listeners;
 let snapshotStore;
 let liveQueries;
+let onError;
 
 function listen(spec, onRecords, onError) {
   const unsubscribe = jest.fn();
@@ -31,7 +32,8 @@ jest.useFakeTimers();
 beforeEach(() => {
   listeners = [];
   snapshotStore = createSnapshotStore({ storage: createMemoryStorage(), coachId: 'dana' });
-  liveQueries = createLiveQueries({ listen, snapshotStore, onSnapshot: () => {} });
+  onError = jest.fn();
+  liveQueries = createLiveQueries({ listen, snapshotStore, onSnapshot: () => {}, onError });
 });
 
 describe('snapshots', () => {
@@ -41,6 +43,31 @@ describe('snapshots', () => {
     listeners[0].onRecords(RECORDS, { isFromCache: false });
     expect(getState()).toEqual({ records: RECORDS });
     expect(await loadStoredRecords()).toEqual(RECORDS);
+  });
+
+  test('a server snapshot that equals the stored one leaves the state unchanged', async () => {
+    await storeRecords(RECORDS);
+    await retainQuery();
+    const storedState = getState();
+    listeners[0].onRecords(RECORDS, { isFromCache: false });
+    expect(getState()).toBe(storedState);
+  });
+
+  test('a server snapshot replaces only the records that differ', async () => {
+    await storeRecords(RECORDS);
+    await retainQuery();
+    const [storedRecord] = getState().records;
+    const renamedRecord = { ...RECORDS[1], name: 'Elbows' };
+    listeners[0].onRecords([RECORDS[0], renamedRecord], { isFromCache: false });
+    expect(getState().records[0]).toBe(storedRecord);
+    expect(getState().records[1]).toBe(renamedRecord);
+  });
+
+  test('a listener error is reported with its spec', async () => {
+    const error = new Error('Permission denied');
+    await retainQuery();
+    listeners[0].onError(error);
+    expect(onError).toHaveBeenCalledWith({ spec: SPEC, error });
   });
 
   test('a cache snapshot does not replace the stored one', async () => {

@@ -1,8 +1,18 @@
+import { dequal as isEqual } from 'dequal';
 import { createStore } from 'zustand/vanilla';
 import { getQueryKey } from './queries.js';
 
 // A listener outlives its last screen by this long, so going back and forth costs no reads.
 const RELEASE_DELAY_MS = 5 * 60 * 1000;
+
+/** Keeps the identity of each record that equals its previous copy, so nothing recomputes for it. */
+function reuseEqualRecords(records, previousRecords = []) {
+  const previousById = new Map(previousRecords.map((record) => [record.id, record]));
+  return records.map((record) => {
+    const previousRecord = previousById.get(record.id);
+    return isEqual(record, previousRecord) ? previousRecord : record;
+  });
+}
 
 /**
  * Shares one listener per query spec. `store` maps each query key to {records} or {error}; the
@@ -10,8 +20,9 @@ const RELEASE_DELAY_MS = 5 * 60 * 1000;
  *
  * listen      (spec, onRecords, onError) => unsubscribe
  * onSnapshot  called with {spec, records, previousRecords, isFromCache}
+ * onError     called with {spec, error} when an error ends a listener
  */
-export function createLiveQueries({ listen, snapshotStore, onSnapshot }) {
+export function createLiveQueries({ listen, snapshotStore, onSnapshot, onError }) {
   const store = createStore(() => ({}));
   const subscriptions = new Map();
 
@@ -29,18 +40,27 @@ export function createLiveQueries({ listen, snapshotStore, onSnapshot }) {
 
   function startListener(subscription) {
     const { key, spec } = subscription;
+    let savedRecords = null;
+
     function handleRecords(records, { isFromCache }) {
       const previousRecords = getRecords(key);
       // Firestore's memory cache is empty or partial after a restart, so only server data counts.
-      if (!isFromCache && records !== previousRecords) {
-        store.setState({ [key]: { records } });
+      if (!isFromCache && records !== savedRecords) {
+        if (!isEqual(records, previousRecords)) {
+          store.setState({ [key]: { records: reuseEqualRecords(records, previousRecords) } });
+        }
+        savedRecords = records;
         snapshotStore.saveRecords(key, spec.teamId, records);
       }
       onSnapshot({ spec, records, previousRecords, isFromCache });
     }
-    subscription.unsubscribe = listen(spec, handleRecords, (error) =>
-      store.setState({ [key]: { error } }),
-    );
+
+    function handleError(error) {
+      store.setState({ [key]: { error } });
+      onError({ spec, error });
+    }
+
+    subscription.unsubscribe = listen(spec, handleRecords, handleError);
   }
 
   async function openSubscription(subscription) {

@@ -35,6 +35,7 @@ export async function openSyncClient({
     listen: (spec, onRecords, onError) => listenToQuery(db, spec, onRecords, onError),
     snapshotStore,
     onSnapshot: handleSnapshot,
+    onError: handleListenerError,
   });
 
   async function sendEntry(entry) {
@@ -62,6 +63,13 @@ export async function openSyncClient({
       knownEditIds.add(record.overwrittenBy[coachId]);
       onConflict({ didWin: false, name: record.name ?? record.displayName });
     }
+  }
+
+  /** A denial can arrive without the memberships snapshot that closes the team and purges its data. */
+  function handleListenerError({ spec: { teamId }, error }) {
+    if (error.code !== 'permission-denied' || !teamId) return;
+    // It fails only after sign-out or offline, and reconnecting delivers the snapshot anyway.
+    refreshQuery({ ...membershipsSpec, teamId }).catch(() => {});
   }
 
   /**
