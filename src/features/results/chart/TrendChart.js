@@ -46,7 +46,26 @@ function SelectionMarker({ point, barWidth }) {
   );
 }
 
-/** Draws one or more `points`. `description` is the text alternative. */
+function ChartCanvas({ layout, selectedIndex, onSelectDay }) {
+  const gesture = useMemo(
+    () => createPointingGesture(({ x }) => onSelectDay(findNearestPoint(layout.points, x).day)),
+    [layout, onSelectDay],
+  );
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View>
+        <Svg width={layout.width} height={CHART_BOUNDS.height}>
+          <ChartAxes layout={layout} />
+          <ChartSeries layout={layout} />
+          <SelectionMarker point={layout.points[selectedIndex]} barWidth={layout.barWidth} />
+        </Svg>
+      </View>
+    </GestureDetector>
+  );
+}
+
+/** Draws one or more `points` once its width is known. `description` is the text alternative. */
 export function TrendChart({
   points,
   range,
@@ -60,31 +79,18 @@ export function TrendChart({
     () => (width > 0 ? getChartLayout({ points, range, averagePercent, width }) : null),
     [points, range, averagePercent, width],
   );
-  const gesture = useMemo(
-    () =>
-      createPointingGesture(
-        ({ x }) => layout && onSelectDay(findNearestPoint(layout.points, x).day),
-      ),
-    [layout, onSelectDay],
-  );
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View
-        accessible
-        role="img"
-        aria-label={description}
-        style={{ height: CHART_BOUNDS.height }}
-        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      >
-        {layout ? (
-          <Svg width={width} height={CHART_BOUNDS.height}>
-            <ChartAxes layout={layout} />
-            <ChartSeries layout={layout} />
-            <SelectionMarker point={layout.points[selectedIndex]} barWidth={layout.barWidth} />
-          </Svg>
-        ) : null}
-      </View>
-    </GestureDetector>
+    <View
+      accessible
+      role="img"
+      aria-label={description}
+      style={{ height: CHART_BOUNDS.height }}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
+      {layout ? (
+        <ChartCanvas layout={layout} selectedIndex={selectedIndex} onSelectDay={onSelectDay} />
+      ) : null}
+    </View>
   );
 }
