@@ -1,4 +1,3 @@
-import { groupBy } from './groupBy.js';
 import { compareNames } from './names.js';
 import { getCompletion, selectResults } from './sessions.js';
 import { isSmallSample, shootingLine, sumShots } from './shooting.js';
@@ -6,23 +5,15 @@ import { isSmallSample, shootingLine, sumShots } from './shooting.js';
 const TALLY_KEYS = ['fg', 'two', 'three', 'shots', 'completion'];
 const SORT_TIERS = { regular: 0, smallSample: 1, empty: 2 };
 
-function buildPlayerRow(rosterEntry, sessions, range) {
+/** Returns `rosterEntry` with the tallies fg, two, three, shots (with free throws) and completion. */
+export function getPlayerRow(rosterEntry, sessions, range) {
   const { fg, two, three, ft } = shootingLine(selectResults(sessions, range));
   const completion = getCompletion(sessions, range);
   return { rosterEntry, fg, two, three, shots: sumShots([fg, ft]), completion };
 }
 
-/**
- * Returns {rows, total}. Each row holds its rosterEntry and the tallies fg, two, three, shots
- * (free throws included) and completion. `total` sums all rows, former players included.
- */
-export function getTeamStats(rosterEntries, sessions, range) {
-  const sessionsByPlayer = groupBy(sessions, (session) => session.playerId);
-  const rows = rosterEntries.map((rosterEntry) =>
-    buildPlayerRow(rosterEntry, sessionsByPlayer.get(rosterEntry.playerId) ?? [], range),
-  );
-  const totals = TALLY_KEYS.map((key) => [key, sumShots(rows.map((row) => row[key]))]);
-  return { rows, total: Object.fromEntries(totals) };
+export function sumPlayerRows(rows) {
+  return Object.fromEntries(TALLY_KEYS.map((key) => [key, sumShots(rows.map((row) => row[key]))]));
 }
 
 function getSortKey(row, column) {

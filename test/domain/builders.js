@@ -38,10 +38,14 @@ export function buildTarget(assignment, sets, { playerId = 'maya', now = Infinit
   return { ...target, ...getTargetProgress(assignment, target, now) };
 }
 
+export function buildTargetLedgers(assignment, sets, options) {
+  const target = buildTarget(assignment, sets, options);
+  return buildLedgerEntries(assignment, target).map((monthEntry) =>
+    putLedgerEntry(null, target, monthEntry),
+  );
+}
+
 /** Returns the sessions that the ledgers of one target unpack to. */
 export function buildSessions(assignment, sets, options) {
-  const target = buildTarget(assignment, sets, options);
-  return buildLedgerEntries(assignment, target).flatMap((monthEntry) =>
-    unpackLedger(putLedgerEntry(null, target, monthEntry)),
-  );
+  return buildTargetLedgers(assignment, sets, options).flatMap(unpackLedger);
 }

@@ -4,8 +4,8 @@ import { ZONES } from '../../functions/domain/enums.js';
 import { buildLedgerEntries, putLedgerEntry, unpackLedger } from '../../functions/domain/ledger.js';
 import { getPlayerStats } from '../../functions/domain/playerStats.js';
 import { appendSet, isDuplicateResult } from '../../functions/domain/resultValidation.js';
-import { getTeamStats } from '../../functions/domain/teamStats.js';
 import { getFrameRange, selectMonthsInRange } from '../../functions/domain/timeFrames.js';
+import { getTeamStats } from '../../src/features/results/ledgerStats.js';
 import { buildAssignment, buildTarget } from './builders.js';
 import { shiftDay, sumRawResults } from './rawSums.js';
 
@@ -118,7 +118,8 @@ function expectLedgersToMatchRawSums(season) {
     ledgers.map(({ month }) => month),
     range,
   );
-  const sessions = ledgers.filter(({ month }) => months.includes(month)).flatMap(unpackLedger);
+  const loadedLedgers = ledgers.filter(({ month }) => months.includes(month));
+  const sessions = loadedLedgers.flatMap(unpackLedger);
 
   for (const playerId of PLAYER_IDS) {
     const isOwn = (item) => item.playerId === playerId;
@@ -131,7 +132,7 @@ function expectLedgersToMatchRawSums(season) {
     zones,
   } = sumRawResults(results, season);
   const rosterEntries = PLAYER_IDS.map((playerId) => ({ playerId }));
-  expect(getTeamStats(rosterEntries, sessions, range).total).toMatchObject({
+  expect(getTeamStats(rosterEntries, loadedLedgers, range).total).toMatchObject({
     fg,
     two,
     three,

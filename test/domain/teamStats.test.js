@@ -1,5 +1,6 @@
-import { getTeamStats, sortTeamRows } from '../../functions/domain/teamStats.js';
-import { buildAssignment, buildResult, buildSessions, SEASON } from './builders.js';
+import { sortTeamRows } from '../../functions/domain/teamStats.js';
+import { getTeamStats } from '../../src/features/results/ledgerStats.js';
+import { buildAssignment, buildResult, buildTargetLedgers, DUE_AT, SEASON } from './builders.js';
 
 const RESULTS_BY_PLAYER = {
   Ava: [buildResult(8, 10, { zone: 'freethrow' })],
@@ -10,13 +11,11 @@ const RESULTS_BY_PLAYER = {
 };
 
 const names = Object.keys(RESULTS_BY_PLAYER);
-const { rows, total } = getTeamStats(
-  names.map((name) => ({ playerId: name, displayName: name })),
-  names.flatMap((name) =>
-    buildSessions(buildAssignment(), RESULTS_BY_PLAYER[name], { playerId: name }),
-  ),
-  SEASON,
+const rosterEntries = names.map((name) => ({ playerId: name, displayName: name }));
+const ledgers = names.flatMap((name) =>
+  buildTargetLedgers(buildAssignment(), RESULTS_BY_PLAYER[name], { playerId: name }),
 );
+const { rows, total } = getTeamStats(rosterEntries, ledgers, SEASON);
 
 test('the team row sums every player’s shots and targets', () => {
   expect(total).toEqual({
@@ -26,6 +25,24 @@ test('the team row sums every player’s shots and targets', () => {
     shots: { made: 85, attempted: 132 },
     completion: { made: 4, attempted: 5 },
   });
+});
+
+test('a new result replaces only its player’s row', () => {
+  const newLedgers = buildTargetLedgers(buildAssignment(), [buildResult(1, 4)], {
+    playerId: 'Zoe',
+  });
+
+  const nextStats = getTeamStats(rosterEntries, [...ledgers, ...newLedgers], SEASON);
+
+  expect(nextStats.rows.filter((row) => !rows.includes(row))).toMatchObject([
+    { rosterEntry: { playerId: 'Zoe' }, fg: { made: 71, attempted: 104 } },
+  ]);
+});
+
+test('the same ledgers are counted again for another range', () => {
+  const earlierStats = getTeamStats(rosterEntries, ledgers, { ...SEASON, end: DUE_AT });
+
+  expect(earlierStats.total.shots).toEqual({ made: 0, attempted: 0 });
 });
 
 test.each([

@@ -1,10 +1,9 @@
 import { db } from '../support/fixtures/isolatedProject.js';
 import { createRecordingPushGateway } from '../../dev/push/recordingPushGateway.js';
 import { getTargetId } from '../../functions/domain/ids.js';
-import { unpackLedger } from '../../functions/domain/ledger.js';
-import { getTeamStats } from '../../functions/domain/teamStats.js';
 import { getFrameRange } from '../../functions/domain/timeFrames.js';
 import { processShotResult } from '../../functions/results/processShotResult.js';
+import { getTeamStats } from '../../src/features/results/ledgerStats.js';
 import { findRecords, getRecord } from '../support/fixtures/records.js';
 import { buildShotResult, waitForVerdict } from '../support/fixtures/results.js';
 import {
@@ -74,8 +73,8 @@ export function getPushes(coach) {
 /** Returns the team row of Team Stats for the season, computed from the stored ledgers. */
 export async function getSeasonTotals(team) {
   const rosterEntries = await findRecords('rosterEntries', { teamId: team.id });
-  const sessions = (await findRecords('ledgers', { teamId: team.id })).flatMap(unpackLedger);
-  return getTeamStats(rosterEntries, sessions, getFrameRange({ kind: 'season' })).total;
+  const ledgers = await findRecords('ledgers', { teamId: team.id });
+  return getTeamStats(rosterEntries, ledgers, getFrameRange({ kind: 'season' })).total;
 }
 
 /** Resolves to the message with which `request` is refused, or to null if it succeeds. */

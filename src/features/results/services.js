@@ -1,19 +1,8 @@
-import { unpackLedger } from 'arcbook-functions/domain/ledger.js';
-import { getTeamStats } from 'arcbook-functions/domain/teamStats.js';
 import { selectMonthsInRange } from 'arcbook-functions/domain/timeFrames.js';
 import { useMemo } from 'react';
 import { useServerRecords } from '../../hooks/useLiveRecords.js';
 import { useTeam } from '../../hooks/useTeam.js';
-
-// A new result replaces one ledger record, so only that one is unpacked again.
-const sessionsByLedger = new WeakMap();
-
-export function getSessions(ledgers) {
-  return ledgers.flatMap((ledger) => {
-    if (!sessionsByLedger.has(ledger)) sessionsByLedger.set(ledger, unpackLedger(ledger));
-    return sessionsByLedger.get(ledger);
-  });
-}
+import { getSessions, getTeamStats } from './ledgerStats.js';
 
 /** One query per month, so that frames share listeners and stored snapshots. */
 export function getTeamLedgerSpecs(team, range) {
@@ -36,7 +25,7 @@ export function useTeamLedgers(range) {
 export function useTeamStats(rosterEntries, range) {
   const { status, records } = useTeamLedgers(range);
   const stats = useMemo(
-    () => getTeamStats(rosterEntries, getSessions(records), range),
+    () => getTeamStats(rosterEntries, records, range),
     [rosterEntries, records, range],
   );
   return { status, ...stats };

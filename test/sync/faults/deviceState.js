@@ -1,6 +1,6 @@
-import { getTeamStats } from '../../../functions/domain/teamStats.js';
 import { getFrameRange } from '../../../functions/domain/timeFrames.js';
-import { getSessions, getTeamLedgerSpecs } from '../../../src/features/results/services.js';
+import { getTeamStats } from '../../../src/features/results/ledgerStats.js';
+import { getTeamLedgerSpecs } from '../../../src/features/results/services.js';
 
 const SEASON_RANGE = getFrameRange({ kind: 'season' });
 const LISTED_COLLECTIONS = [
@@ -29,8 +29,8 @@ export function listLibraryItems(device) {
 function getSeasonStats(device, team, rosterEntries) {
   const specs = getTeamLedgerSpecs(team, SEASON_RANGE);
   for (const spec of specs) device.sync.liveQueries.retainQuery(spec);
-  const sessions = getSessions(specs.flatMap((spec) => device.getRecords(spec)));
-  const { rows } = getTeamStats(rosterEntries, sessions, SEASON_RANGE);
+  const ledgers = specs.flatMap((spec) => device.getRecords(spec));
+  const { rows } = getTeamStats(rosterEntries, ledgers, SEASON_RANGE);
   return rows.map((row) => ({ ...row, id: row.rosterEntry.playerId }));
 }
 

@@ -1,7 +1,7 @@
 import { getWorkoutRows, getZoneTallies } from 'arcbook-functions/domain/playerStats.js';
 import { filterBySource, selectResults } from 'arcbook-functions/domain/sessions.js';
 import { memo } from 'react';
-import { getSessions } from '../services.js';
+import { getSessions } from '../ledgerStats.js';
 import { ShotTypeSection } from './ShotTypeSection.js';
 import { WorkoutSection } from './WorkoutSection.js';
 import { ZoneSection } from './ZoneSection.js';

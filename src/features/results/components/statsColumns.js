@@ -19,7 +19,7 @@ function getAttemptsCell({ attempted }) {
   return { value: `${Math.round(attempted / 1000)}k`, detail: String(attempted) };
 }
 
-/** The numeric columns of Team Stats. `key` names a tally of getTeamStats; `name` is spoken. */
+/** The numeric columns of Team Stats. `key` names a tally of getPlayerRow; `name` is spoken. */
 export const STATS_COLUMNS = [
   ...['fg', 'two', 'three'].map(createPercentColumn),
   {

@@ -1,16 +1,10 @@
 import { memo, useRef, useState } from 'react';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { XStack, YStack } from 'tamagui';
-import { shallow } from 'zustand/shallow';
 import { Button } from '../../../components/Button.js';
 import { RosterRow } from './RosterRow.js';
 
 const ACTION_WIDTH = 104;
-
-/** Every result rebuilds all tallies, so they are compared by value to re-render one row. */
-function arePropsEqual({ tally: previousTally, ...previousProps }, { tally, ...props }) {
-  return shallow(previousTally, tally) && shallow(previousProps, props);
-}
 
 /** A RosterRow that reveals a Remove button when swiped left. */
 export const SwipeableRosterRow = memo(function SwipeableRosterRow({
@@ -63,4 +57,4 @@ export const SwipeableRosterRow = memo(function SwipeableRosterRow({
       </YStack>
     </Swipeable>
   );
-}, arePropsEqual);
+});
