@@ -65,8 +65,9 @@ export function TeamNavigator({ route }) {
   const { teamId } = route.params;
   return (
     <TeamGate key={teamId} teamId={teamId}>
-      <TeamSubscriptions />
       <TeamStack />
+      {/* Stored snapshots load in mount order, so the open screen's come first. */}
+      <TeamSubscriptions />
     </TeamGate>
   );
 }
