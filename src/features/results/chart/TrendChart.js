@@ -1,13 +1,20 @@
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { Dimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Circle, G, Path, Svg } from 'react-native-svg';
-import { colors } from '../../../theme/tokens.js';
+import { colors, sizes } from '../../../theme/tokens.js';
 import { ChartAxes } from './ChartAxes.js';
 import { findNearestPoint, CHART_BOUNDS, getChartLayout } from './chartLayout.js';
 import { ChartSeries, getBarPath } from './ChartSeries.js';
 
 const DRAG_THRESHOLD = 6;
+/** The screen's and the card's padding and borders, on both sides. */
+const HORIZONTAL_INSET = 58;
+
+/** Lets the first paint include the chart. `onLayout` then supplies the measured width. */
+function estimateWidth() {
+  return Math.min(Dimensions.get('window').width, sizes.phoneWidth) - HORIZONTAL_INSET;
+}
 
 /** Calls `onPoint(event)` on tap, hover and sideways drag; a vertical drag still scrolls. */
 function createPointingGesture(onPoint) {
@@ -46,26 +53,7 @@ function SelectionMarker({ point, barWidth }) {
   );
 }
 
-function ChartCanvas({ layout, selectedIndex, onSelectDay }) {
-  const gesture = useMemo(
-    () => createPointingGesture(({ x }) => onSelectDay(findNearestPoint(layout.points, x).day)),
-    [layout, onSelectDay],
-  );
-
-  return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View>
-        <Svg width={layout.width} height={CHART_BOUNDS.height}>
-          <ChartAxes layout={layout} />
-          <ChartSeries layout={layout} />
-          <SelectionMarker point={layout.points[selectedIndex]} barWidth={layout.barWidth} />
-        </Svg>
-      </View>
-    </GestureDetector>
-  );
-}
-
-/** Draws one or more `points` once its width is known. `description` is the text alternative. */
+/** Draws one or more `points`. `description` is the text alternative. */
 export function TrendChart({
   points,
   range,
@@ -74,23 +62,36 @@ export function TrendChart({
   onSelectDay,
   description,
 }) {
-  const [width, setWidth] = useState(0);
+  const [width, setWidth] = useState(estimateWidth);
   const layout = useMemo(
-    () => (width > 0 ? getChartLayout({ points, range, averagePercent, width }) : null),
+    () => getChartLayout({ points, range, averagePercent, width }),
     [points, range, averagePercent, width],
   );
+  const gesture = useMemo(
+    () => createPointingGesture(({ x }) => onSelectDay(findNearestPoint(layout.points, x).day)),
+    [layout, onSelectDay],
+  );
+
+  function handleLayout({ nativeEvent }) {
+    // A hidden screen reports a width of 0.
+    if (nativeEvent.layout.width > 0) setWidth(nativeEvent.layout.width);
+  }
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={description}
-      style={{ height: CHART_BOUNDS.height }}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-    >
-      {layout ? (
-        <ChartCanvas layout={layout} selectedIndex={selectedIndex} onSelectDay={onSelectDay} />
-      ) : null}
-    </View>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        accessible
+        role="img"
+        aria-label={description}
+        style={{ height: CHART_BOUNDS.height }}
+        onLayout={handleLayout}
+      >
+        <Svg width={width} height={CHART_BOUNDS.height}>
+          <ChartAxes layout={layout} />
+          <ChartSeries layout={layout} />
+          <SelectionMarker point={layout.points[selectedIndex]} barWidth={layout.barWidth} />
+        </Svg>
+      </View>
+    </GestureDetector>
   );
 }
