@@ -56,3 +56,19 @@ test.describe('a used link', () => {
     await expect(page).toHaveURL('/sign-in');
   });
 });
+
+test.describe('an expired link', () => {
+  test.use({ expectedConsoleError: BAD_REQUEST_ERROR });
+
+  test('shows an inline error', async ({ page }) => {
+    const link = await requestSignInLink(page, createUniqueEmail());
+    // The emulator's links never expire, so this answers with Firebase Authentication's error code.
+    await page.route(/accounts:signInWithEmailLink/, (route) =>
+      route.fulfill({ status: 400, json: { error: { code: 400, message: 'EXPIRED_OOB_CODE' } } }),
+    );
+
+    await page.goto(link);
+
+    await expect(page.getByRole('alert')).toHaveText(/^This link has expired/);
+  });
+});

@@ -16,6 +16,18 @@ test('a reload keeps the screen and its time frame', async ({ page, team }) => {
   await expect(getRadio(page, 'Season')).toBeChecked();
 });
 
+test('the URL holds the last of several quick frame changes', async ({ page, team }) => {
+  const player = await addRosterPlayer(team);
+  await openTeamScreen(page, team, `players/${player.id}?frame=season`);
+
+  for (const name of ['7 days', 'Season', '30 days', '7 days']) {
+    await getRadio(page, name).dispatchEvent('click');
+  }
+
+  await expect(page).toHaveURL(/\?frame=7d$/);
+  await expect(getRadio(page, '7 days')).toBeChecked();
+});
+
 test('browser Back retraces the screens to Team Picker', async ({ page, team }) => {
   await addRosterPlayer(team);
   await openApp(page, team.head);

@@ -53,3 +53,17 @@ test('a drill, its workout and their assignment made offline all sync', async ({
   await expect.poll(() => readDeviceStorage(page)).not.toContain('outbox/');
   await expect(getRow(page, 'Maya Chen')).toContainText('Pending');
 });
+
+test('an edit shows "Still syncing" until its function can be reached', async ({ page, team }) => {
+  const player = await addRosterPlayer(team);
+  await openTeamScreen(page, team, `players/${player.id}/edit`);
+  await page.route(/\/applyEdit$/, (route) => route.abort('internetdisconnected'));
+
+  await getField(page, 'Jersey number').fill('7');
+  await getButton(page, 'Save').tap();
+  await expect(getText(page, 'Still syncing')).toBeVisible();
+  await page.unrouteAll();
+
+  await expect(getText(page, 'Still syncing')).toBeHidden();
+  expect(await findRecords('rosterEntries', { teamId: team.id })).toMatchObject([{ jersey: 7 }]);
+});
