@@ -41,6 +41,7 @@ export const TextField = memo(function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const validBorderColor = isFocused ? '$cyan' : '$fieldBorder';
+  const focusGlow = error ? glows.danger : glows.soft;
 
   function handleFocus(event) {
     setIsFocused(true);
@@ -59,7 +60,7 @@ export const TextField = memo(function TextField({
         borderWidth={BORDER_WIDTH}
         borderColor={error ? '$danger' : validBorderColor}
         borderRadius="$control"
-        boxShadow={isFocused ? glows.soft : undefined}
+        boxShadow={isFocused ? focusGlow : undefined}
       >
         <TextInput
           aria-label={label}

@@ -20,7 +20,8 @@ export function formatDayRange({ firstDay, lastDay }) {
   if (firstDay === lastDay) return formatDay(firstDay);
   const isOneYear = firstDay.slice(0, 4) === lastDay.slice(0, 4);
   if (isOneYear) return `${formatDayAs(firstDay, '%b %-d')} – ${formatDay(lastDay)}`;
-  return [firstDay, lastDay].map((day) => formatDayAs(day, '%b %-d, %Y')).join(' – ');
+  // With no-break spaces, this longest form wraps only at the dash.
+  return [firstDay, lastDay].map((day) => formatDayAs(day, '%b\u00A0%-d,\u00A0%Y')).join(' – ');
 }
 
 export function formatTime(time) {

@@ -41,4 +41,5 @@ export const sizes = { touchTarget: 44, field: 52, button: 54, phoneWidth: 448 }
 export const glows = {
   soft: '0px 0px 20px rgba(0, 224, 255, 0.22)',
   strong: '0px 0px 10px rgba(0, 224, 255, 0.7)',
+  danger: '0px 0px 20px rgba(243, 120, 120, 0.22)',
 };

@@ -18,7 +18,7 @@ test.each([
 test.each([
   ['2027-01-05', '2027-01-05', 'Jan 5'],
   ['2026-11-02', '2026-12-01', 'Nov 2 – Dec 1, 2026'],
-  ['2026-12-10', '2027-01-08', 'Dec 10, 2026 – Jan 8, 2027'],
+  ['2026-12-10', '2027-01-08', 'Dec\u00A010,\u00A02026 – Jan\u00A08,\u00A02027'],
 ])('formatDayRange formats %s to %s', (firstDay, lastDay, expected) => {
   expect(formatDayRange({ firstDay, lastDay })).toBe(expected);
 });

@@ -12,7 +12,7 @@ function getConnectionNotice({ isOffline, isStalled, pendingCount }) {
     return { title: 'Offline', message: `${changes} will sync when you reconnect.` };
   if (isOffline) return { title: 'Offline', message: 'Showing what’s saved on this device.' };
   if (isStalled && pendingCount > 0)
-    return { title: 'Still syncing', message: `${changes} saved only on this device so far.` };
+    return { title: 'Still syncing', message: `${changes} saved only on this device.` };
   return null;
 }
 

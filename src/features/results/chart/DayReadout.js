@@ -20,7 +20,7 @@ export function DayReadout({ points, selectedIndex, metric, onSelectDay }) {
   );
 
   return (
-    <XStack alignItems="center">
+    <XStack alignItems="center" marginHorizontal={-10}>
       <IconButton
         icon={ChevronLeft}
         label="Previous day"
@@ -31,7 +31,12 @@ export function DayReadout({ points, selectedIndex, metric, onSelectDay }) {
         <Body isProportional weight="semibold" textAlign="center">
           {formatDayWithWeekday(point.day)}
         </Body>
-        <Body tone="accent" textAlign="center">
+        <Body
+          isProportional
+          tone="accent"
+          fontSize={isSmallSample(point) ? 13 : 14}
+          textAlign="center"
+        >
           {figures}
         </Body>
       </YStack>
