@@ -57,7 +57,7 @@ test('a drill, its workout and their assignment made offline all sync', async ({
 test('an edit shows "Still syncing" until its function can be reached', async ({ page, team }) => {
   const player = await addRosterPlayer(team);
   await openTeamScreen(page, team, `players/${player.id}/edit`);
-  await page.route(/\/applyEdit$/, (route) => route.abort('internetdisconnected'));
+  await page.route(/applyEdit$/, (route) => route.abort('internetdisconnected'));
 
   await getField(page, 'Jersey number').fill('7');
   await getButton(page, 'Save').tap();
