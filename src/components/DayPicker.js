@@ -1,10 +1,11 @@
+import { getDay } from 'arcbook-functions/domain/days.js';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { DateTime } from 'luxon';
 import { useCallback, useEffect, useRef } from 'react';
 import DateTimePicker from 'react-native-ui-datepicker';
 import { calendarStyles } from '../theme/calendarStyles.js';
 import { colors } from '../theme/tokens.js';
+import { Icon } from './Icon.js';
 
 const MONDAY = 1;
 
@@ -12,8 +13,8 @@ const MONDAY = 1;
 const CONTAINER_STYLE = { marginHorizontal: -12 };
 
 const ICONS = {
-  IconPrev: <ChevronLeft aria-hidden color={colors.text} size={22} />,
-  IconNext: <ChevronRight aria-hidden color={colors.text} size={22} />,
+  IconPrev: <Icon icon={ChevronLeft} color={colors.text} size={22} />,
+  IconNext: <Icon icon={ChevronRight} color={colors.text} size={22} />,
 };
 
 /** A month calendar. `value`, `minDay`, `maxDay` and the `onChange` argument are local 'YYYY-MM-DD' dates. */
@@ -24,7 +25,7 @@ export function DayPicker({ value, minDay, maxDay, onChange }) {
     onChangeRef.current = onChange;
   }, [onChange]);
   const handleChange = useCallback(({ date }) => {
-    onChangeRef.current(DateTime.fromJSDate(date).toISODate());
+    onChangeRef.current(getDay(date.getTime()));
   }, []);
 
   return (

@@ -1,6 +1,7 @@
 import { Keyboard } from 'react-native';
 import { colors } from '../theme/tokens.js';
 import { Field } from './Field.js';
+import { Icon } from './Icon.js';
 import { Body } from './Text.js';
 import { Touchable } from './Touchable.js';
 
@@ -12,7 +13,7 @@ export function PickerField({
   label,
   valueText,
   placeholder,
-  icon: Icon,
+  icon,
   error,
   onPress,
   ...styleProps
@@ -43,7 +44,7 @@ export function PickerField({
         <Body isProportional flex={1} tone={valueText ? 'default' : 'secondary'}>
           {text}
         </Body>
-        <Icon aria-hidden color={colors.textSecondary} size={16} />
+        <Icon icon={icon} color={colors.textSecondary} size={16} />
       </Touchable>
     </Field>
   );

@@ -1,5 +1,6 @@
 import User from 'lucide-react-native/icons/user';
 import { YStack } from 'tamagui';
+import { Icon } from '../../../components/Icon.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { PercentFigure } from '../../../components/PercentFigure.js';
 import { Body } from '../../../components/Text.js';
@@ -19,7 +20,7 @@ function JerseyBadge({ jersey }) {
       borderRadius="$round"
     >
       {jersey === null ? (
-        <User aria-hidden color={colors.textOnBlueFill} size={18} />
+        <Icon icon={User} color={colors.textOnBlueFill} size={18} />
       ) : (
         <Body weight="bold" color="$textOnBlueFill">
           {String(jersey)}
