@@ -9,6 +9,7 @@ import {
 } from '../domain/statuses.js';
 import { notifyCoaches } from '../push/notifyCoaches.js';
 import { updateTarget } from '../results/updateTarget.js';
+import { commitOnce } from '../lib/commitOnce.js';
 import { readRecord, runInTransaction, updateRecord } from '../lib/firestore.js';
 import { processInPages } from './processInPages.js';
 
@@ -23,7 +24,7 @@ function advanceStatus(db, snapshot, status) {
 }
 
 async function markTargetMissed(services, { assignmentId, targetId, now }) {
-  const event = await runInTransaction(services.db, async (context) => {
+  const event = await commitOnce(services.db, async (context) => {
     const assignment = await readRecord(context, 'assignments', assignmentId);
     if (!isAssignmentActive(assignment)) return null;
     const target = await readRecord(context, 'assignmentTargets', targetId);

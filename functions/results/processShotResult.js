@@ -9,12 +9,8 @@ import {
   validateAgainstAssignment,
 } from '../domain/resultValidation.js';
 import { isAssignmentActive } from '../domain/statuses.js';
-import {
-  readRecordsByKey,
-  readRecordWithoutLock,
-  runInTransaction,
-  updateRecord,
-} from '../lib/firestore.js';
+import { commitOnce } from '../lib/commitOnce.js';
+import { readRecordsByKey, readRecordWithoutLock, updateRecord } from '../lib/firestore.js';
 import { notifyCoaches } from '../push/notifyCoaches.js';
 import { isResultUnprocessed, rejectShotResult } from './rejectShotResult.js';
 import { updateTarget } from './updateTarget.js';
@@ -59,7 +55,7 @@ async function applyResult(context, resultId, result) {
 /** Triggers are unordered, so a result can precede the creation of its assignment's targets. */
 async function commitResult(db, resultId, result) {
   const applyInTransaction = () =>
-    runInTransaction(db, (context) => applyResult(context, resultId, result));
+    commitOnce(db, (context) => applyResult(context, resultId, result));
   try {
     return await applyInTransaction();
   } catch (error) {

@@ -1,5 +1,6 @@
 import * as logger from 'firebase-functions/logger';
-import { deleteRecord, readRecord, runInTransaction, setRecord } from '../lib/firestore.js';
+import { commitOnce } from '../lib/commitOnce.js';
+import { deleteRecord, readRecord, setRecord } from '../lib/firestore.js';
 
 const MAX_PAYLOAD_LENGTH = 2000;
 
@@ -14,7 +15,7 @@ export async function rejectShotResult(db, resultSnapshot, reason) {
   const playerId = resultSnapshot.get('playerId') ?? null;
   const payload = JSON.stringify(resultSnapshot.data()).slice(0, MAX_PAYLOAD_LENGTH).toWellFormed();
 
-  const didReject = await runInTransaction(db, async (context) => {
+  const didReject = await commitOnce(db, async (context) => {
     if (!isResultUnprocessed(await readRecord(context, 'shotResults', resultId))) return false;
     const rejectedResult = { playerId, reason, payload, rejectedAt: new Date() };
     setRecord(context, 'rejectedResults', resultId, rejectedResult);

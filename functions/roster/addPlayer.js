@@ -17,7 +17,7 @@ const requestSchema = z.extend(playerLookupSchema, { teamId: idField });
 /** Adds a player by code. A returning player gets their jersey, position and history back. */
 export async function addPlayer(db, caller, data) {
   const { teamId, playerCode } = parseRequest(requestSchema, data);
-  return commitOnce(db, caller, async (context) => {
+  return commitOnce(db, async (context) => {
     await requireMembership(context, teamId, caller);
     const playerQuery = db.collection('players').where('playerCode', '==', playerCode).limit(1);
     const [player] = await queryRecords(context, playerQuery);

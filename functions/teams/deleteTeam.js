@@ -13,7 +13,7 @@ const requestSchema = z.object({ teamId: idField, typedName: z.string() });
 /** Soft-deletes a team, ending its memberships, invites and active assignments in one commit. */
 export async function deleteTeam(db, caller, data) {
   const { teamId, typedName } = parseRequest(requestSchema, data);
-  await commitOnce(db, caller, async (context) => {
+  await commitOnce(db, async (context) => {
     await requireHeadCoach(context, teamId, caller);
     const team = await readRecord(context, 'teams', teamId);
     if (!isTeamNameConfirmed(typedName, team.name)) {

@@ -54,7 +54,7 @@ function getInviteBlocker(email, memberships, pendingInvites) {
 export async function createInvite(db, caller, data) {
   const { teamId, email } = parseRequest(createRequestSchema, data);
   const inviteId = randomUUID();
-  return commitOnce(db, caller, async (context) => {
+  return commitOnce(db, async (context) => {
     const headCoach = await requireHeadCoach(context, teamId, caller);
     const team = await readRecord(context, 'teams', teamId);
     const memberships = await readTeamMemberships(context, teamId);
@@ -101,7 +101,7 @@ async function requireOwnPendingInvite(context, inviteId, caller) {
 
 export async function acceptInvite(db, caller, data) {
   const { inviteId } = parseRequest(inviteRequestSchema, data);
-  return commitOnce(db, caller, async (context) => {
+  return commitOnce(db, async (context) => {
     const { teamId } = await requireOwnPendingInvite(context, inviteId, caller);
     const membershipId = getMembershipId(teamId, caller.id);
     if (await readRecord(context, 'teamCoaches', membershipId)) {
@@ -126,7 +126,7 @@ export async function acceptInvite(db, caller, data) {
 
 export async function declineInvite(db, caller, data) {
   const { inviteId } = parseRequest(inviteRequestSchema, data);
-  await commitOnce(db, caller, async (context) => {
+  await commitOnce(db, async (context) => {
     await requireOwnPendingInvite(context, inviteId, caller);
     updateRecord(context, 'invites', inviteId, { status: 'revoked' });
   });

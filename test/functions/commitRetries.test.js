@@ -1,5 +1,4 @@
 import { applyHeadEdit, db, findEvents, getRefusal } from './scenario.js';
-import { GrpcStatus } from 'firebase-admin/firestore';
 import { addPlayer } from '../../functions/roster/addPlayer.js';
 import { deleteTeam } from '../../functions/teams/deleteTeam.js';
 import { acceptInvite, declineInvite, revokeInvite } from '../../functions/teams/invites.js';
@@ -8,30 +7,7 @@ import { createCoach, createPlayer } from '../support/fixtures/accounts.js';
 import { inviteEmail } from '../support/fixtures/invites.js';
 import { findRecords, getRecord } from '../support/fixtures/records.js';
 import { addAssistant, addRosterPlayer, createTeam } from '../support/fixtures/teams.js';
-
-const runTransaction = db.runTransaction.bind(db);
-
-/** Commits the next transaction and runs it again, as the SDK does when the response is lost. */
-function retryAfterNextCommit() {
-  jest.spyOn(db, 'runTransaction').mockImplementationOnce(async (callback, options) => {
-    await runTransaction(callback, options);
-    return runTransaction(callback, options);
-  });
-}
-
-/** Aborts the next transaction before its commit, and awaits `concurrentTask` before the retry. */
-function retryAfterNextAbort(concurrentTask) {
-  jest.spyOn(db, 'runTransaction').mockImplementationOnce(async (callback, options) => {
-    const abortError = Object.assign(new Error('Aborted'), { code: GrpcStatus.ABORTED });
-    const runAndAbort = async (transaction) => {
-      await callback(transaction);
-      throw abortError;
-    };
-    await expect(runTransaction(runAndAbort, { maxAttempts: 1 })).rejects.toBe(abortError);
-    await concurrentTask?.();
-    return runTransaction(callback, options);
-  });
-}
+import { retryAfterNextAbort, retryAfterNextCommit } from './transactionRetries.js';
 
 let team;
 beforeEach(async () => {

@@ -22,8 +22,20 @@ const TEAM_COLLECTIONS = [
   'assignments',
   'shotResults',
 ];
-const OTHER_COLLECTIONS = ['teams', 'coaches', 'editReceipts', 'players', 'rejectedResults'];
-const SERVER_COLLECTIONS = [...SERVER_TEAM_COLLECTIONS, 'players', 'rejectedResults'];
+const OTHER_COLLECTIONS = [
+  'teams',
+  'coaches',
+  'editReceipts',
+  'players',
+  'rejectedResults',
+  'commitReceipts',
+];
+const SERVER_COLLECTIONS = [
+  ...SERVER_TEAM_COLLECTIONS,
+  'players',
+  'rejectedResults',
+  'commitReceipts',
+];
 
 /** One stored document snapshot for each collection. */
 const samples = {};
@@ -48,6 +60,7 @@ beforeAll(async () => {
     editReceipts: await getFirstDocument(db.collection(getReceiptCollection(team.head.id))),
     players: await getFirstDocument(db.collection('players')),
     rejectedResults: await getFirstDocument(db.collection('rejectedResults')),
+    commitReceipts: await getFirstDocument(db.collection('commitReceipts')),
   });
 });
 
@@ -67,6 +80,7 @@ test.each([
   ['editReceipts', ['head']],
   ['players', []],
   ['rejectedResults', []],
+  ['commitReceipts', []],
 ])('a document of %s is readable by %j', async (name, expectedRoles) => {
   expect(await getAllowedRoles((client) => getDocument(client, name).get())).toEqual(expectedRoles);
 });
