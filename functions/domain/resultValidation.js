@@ -6,6 +6,8 @@ import { LIMITS } from './limits.js';
 import { isTimestamp } from './records.js';
 
 const MAX_CLOCK_SKEW_MS = DAY_MS;
+// Luxon gives today's date to a time without one, such as "080000-0600".
+const DATE_PREFIX_PATTERN = /^\d{4}-?\d{2}-?\d{2}(T|$)/i;
 
 /** `reason` is one of the codes listed in docs/player-app.md. */
 export class ResultRejectedError extends Error {
@@ -25,7 +27,7 @@ function isCount(value) {
 
 function parseRecordedAt(value) {
   if (isTimestamp(value)) return Math.floor(value.toMillis());
-  rejectUnless(typeof value === 'string' && /^\d{4}-?\d{2}-?\d{2}/.test(value), 'invalid-time');
+  rejectUnless(typeof value === 'string' && DATE_PREFIX_PATTERN.test(value), 'invalid-time');
   const dateTime = DateTime.fromISO(value, { zone: 'system', setZone: true });
   rejectUnless(dateTime.isValid, 'invalid-time');
   rejectUnless(dateTime.zone.type !== 'system', 'ambiguous-time');

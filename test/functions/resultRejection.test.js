@@ -37,6 +37,7 @@ describe('an invalid result is logged, kept apart and never counted', () => {
     ['a map as the drill id', { drillId: { id: 1 } }, 'drill-not-assigned'],
     ['a time two days ahead', { recordedAt: new Date(Date.now() + 2 * DAY_MS) }, 'time-in-future'],
     ['a time without an offset', { recordedAt: '2026-01-12T03:30:00' }, 'ambiguous-time'],
+    ['a time without a date', { recordedAt: '080000-0600' }, 'invalid-time'],
     ['a null time', { recordedAt: null }, 'invalid-time'],
   ])('%s', async (_, overrides, reason) => {
     const { team, assignment, player } = scenario;
