@@ -67,6 +67,13 @@ export function putLedgerEntry(ledger, { teamId, playerId, assignmentId }, { mon
   return { teamId, playerId, month, formatVersion: FORMAT_VERSION, packed };
 }
 
+/** Returns one copy of each ledger. A ledger only grows, so its longest copy is its latest. */
+export function selectLatestCopies(ledgers) {
+  return [...groupBy(ledgers, (ledger) => ledger.id).values()].map((copies) =>
+    copies.reduce((latest, copy) => (copy.packed.length > latest.packed.length ? copy : latest)),
+  );
+}
+
 /**
  * Returns the ledger's sessions: [{assignmentId, playerId, sourceId, dueAt, outcome, finishedAt,
  * results}]. A target whose sets span two months has a session in each.

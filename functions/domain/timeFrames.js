@@ -3,7 +3,7 @@ import { addDays, countDaysBetween, getDayRange, getUtcMonth, isDay } from './da
 /** A frame is {kind: '7d' | '30d' | 'season'} or {kind: 'custom', firstDay, lastDay}. */
 
 const ROLLING_DAY_COUNTS = { '7d': 7, '30d': 30 };
-const SEASON_RANGE = { firstDay: null, lastDay: null, start: -Infinity, end: Infinity };
+export const SEASON_RANGE = { firstDay: null, lastDay: null, start: -Infinity, end: Infinity };
 
 export function isValidFrame({ kind, firstDay, lastDay }) {
   if (kind === 'custom') return isDay(firstDay) && isDay(lastDay) && firstDay <= lastDay;

@@ -15,13 +15,19 @@ export function combineStatuses(...statuses) {
   return STATUS_PRIORITY.find((status) => statuses.includes(status)) ?? 'ready';
 }
 
-function getStatus(queryState, isOffline) {
-  if (queryState?.error) return queryState.error.code === 'permission-denied' ? 'denied' : 'error';
-  if (queryState) return 'ready';
+export function getMissingDataStatus(isOffline) {
   return isOffline ? 'unavailable' : 'loading';
 }
 
-/** Returns {status, records} over several query specs, without pending edits. */
+function getStatus(queryState, isOffline) {
+  if (queryState?.error) return queryState.error.code === 'permission-denied' ? 'denied' : 'error';
+  return queryState ? 'ready' : getMissingDataStatus(isOffline);
+}
+
+/**
+ * Returns {status, records, loadedRecords} over several query specs, without pending edits. Until
+ * every query has loaded, `loadedRecords` would give a partial total and `records` is empty.
+ */
 export function useServerRecords(specs) {
   const { liveQueries } = useSession().sync;
   const isOffline = useIsOffline();
@@ -38,12 +44,11 @@ export function useServerRecords(specs) {
     useShallow((statesByKey) => keys.map((key) => statesByKey[key])),
   );
   const status = combineStatuses(...queryStates.map((state) => getStatus(state, isOffline)));
-  // Some of the queries alone would give a partial total, so there are no records until all load.
-  const records = useMemo(
-    () => (status === 'ready' ? queryStates.flatMap((state) => state.records) : NO_RECORDS),
-    [status, queryStates],
+  const loadedRecords = useMemo(
+    () => queryStates.flatMap((state) => state?.records ?? []),
+    [queryStates],
   );
-  return { status, records };
+  return { status, records: status === 'ready' ? loadedRecords : NO_RECORDS, loadedRecords };
 }
 
 /**

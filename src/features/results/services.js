@@ -1,8 +1,9 @@
-import { selectMonthsInRange } from 'arcbook-functions/domain/timeFrames.js';
+import { SEASON_RANGE, selectMonthsInRange } from 'arcbook-functions/domain/timeFrames.js';
 import { useMemo } from 'react';
 import { useServerRecords } from '../../hooks/useLiveRecords.js';
+import { useIsOffline } from '../../hooks/useSession.js';
 import { useTeam } from '../../hooks/useTeam.js';
-import { getSessions, getTeamStats } from './ledgerStats.js';
+import { getPlayerSessions, getTeamStats } from './ledgerStats.js';
 
 /** One query per month, so that frames share listeners and stored snapshots. */
 export function getTeamLedgerSpecs(team, range) {
@@ -43,18 +44,12 @@ export function usePlayerSessions(playerId, range) {
   const playerLedgers = useServerRecords([getPlayerLedgerSpec(teamId, playerId)]);
   const teamLedgers = useTeamLedgers(range);
   const hasTeamLedgers = teamLedgers.status === 'ready';
-
-  const sessions = useMemo(() => {
-    // Of two copies of a ledger the team's wins, since its listener is open more often.
-    const ledgers = [...playerLedgers.records, ...teamLedgers.records].filter(
-      (ledger) => ledger.playerId === playerId,
-    );
-    return getSessions([...new Map(ledgers.map((ledger) => [ledger.id, ledger])).values()]);
-  }, [playerId, playerLedgers.records, teamLedgers.records]);
+  // Offline, the player's snapshot can be older than the team's snapshot of any month.
+  const { loadedRecords } = useTeamLedgers(useIsOffline() ? SEASON_RANGE : range);
 
   return {
     status: hasTeamLedgers ? 'ready' : playerLedgers.status,
-    sessions,
+    sessions: getPlayerSessions(playerId, [...loadedRecords, ...playerLedgers.records]),
     hasFullHistory: playerLedgers.status === 'ready',
     teamLedgers: hasTeamLedgers ? teamLedgers.records : null,
   };
