@@ -1,7 +1,7 @@
 import { LIMITS } from 'arcbook-functions/domain/limits.js';
 import { useState } from 'react';
-import { useLiveRecords } from '../../hooks/useLiveRecords.js';
-import { useSession } from '../../hooks/useSession.js';
+import { getMissingDataStatus, useLiveRecords } from '../../hooks/useLiveRecords.js';
+import { useIsOffline, useSession } from '../../hooks/useSession.js';
 import { useTeam } from '../../hooks/useTeam.js';
 
 const PAGE_SIZE = 25;
@@ -21,6 +21,20 @@ export function useHasUnreadEvents() {
 }
 
 /**
+ * Returns `firstPage` followed by the older ones of `events`, which can be an outdated snapshot.
+ * Returns null if the two do not overlap, since events between them would be missing.
+ */
+function appendOlderEvents(firstPage, events) {
+  if (firstPage.length < PAGE_SIZE) return firstPage;
+  const pageEndTime = firstPage.at(-1).createdAt;
+  if (!events.some(({ createdAt }) => createdAt >= pageEndTime)) return null;
+
+  const pageIds = new Set(firstPage.map(({ id }) => id));
+  const isOlder = ({ id, createdAt }) => createdAt <= pageEndTime && !pageIds.has(id);
+  return [...firstPage, ...events.filter(isOlder)];
+}
+
+/**
  * Returns {status, events, loadMore, refresh}, newest event first. One live query covers all
  * loaded pages, since separate pages would leave gaps as events arrive. Each page doubles its
  * size, which keeps the total reads within twice the events shown.
@@ -29,14 +43,18 @@ export function useFeed() {
   const { sync } = useSession();
   const { teamId } = useTeam();
   const [count, setCount] = useState(PAGE_SIZE);
+  const isOffline = useIsOffline();
+  const { records: firstPage } = useLiveRecords(getFeedSpec(teamId, PAGE_SIZE));
   const requested = useLiveRecords(getFeedSpec(teamId, count));
   const previous = useLiveRecords(getFeedSpec(teamId, Math.max(PAGE_SIZE, count / 2)));
+  const requestedEvents = appendOlderEvents(firstPage, requested.records);
+  const isOutdated = requested.status === 'ready' && !requestedEvents;
 
   return {
-    status: requested.status,
-    events: requested.status === 'ready' ? requested.records : previous.records,
+    status: isOutdated ? getMissingDataStatus(isOffline) : requested.status,
+    events: requestedEvents ?? appendOlderEvents(firstPage, previous.records) ?? firstPage,
     loadMore() {
-      if (requested.records.length === count) setCount(count * 2);
+      if (!isOutdated && requested.records.length === count) setCount(count * 2);
     },
     refresh: () => sync.refreshQuery(getFeedSpec(teamId, count)),
   };
