@@ -1,4 +1,4 @@
-import { getDay } from 'arcbook-functions/domain/days.js';
+import { DAY_MS, getDay } from 'arcbook-functions/domain/days.js';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useCallback, useEffect, useRef } from 'react';
@@ -25,7 +25,8 @@ export function DayPicker({ value, minDay, maxDay, onChange }) {
     onChangeRef.current = onChange;
   }, [onChange]);
   const handleChange = useCallback(({ date }) => {
-    onChangeRef.current(getDay(date.getTime()));
+    // `date` is local midnight, but on Hermes it is an hour off on the day of a clock change.
+    onChangeRef.current(getDay(date.getTime() + DAY_MS / 2));
   }, []);
 
   return (
