@@ -1,19 +1,22 @@
 import { addDays, getDay, getDayStart } from 'arcbook-functions/domain/days.js';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useForegroundEffect } from './useForegroundEffect.js';
 
 /** Returns the device's current day as "YYYY-MM-DD", and re-renders when it changes. */
 export function useToday() {
   const [today, setToday] = useState(() => getDay(Date.now()));
+  const midnightTimerRef = useRef(null);
 
-  // Timers do not run while the app is in the background.
-  useForegroundEffect(useCallback(() => setToday(getDay(Date.now())), []));
+  const updateToday = useCallback(function updateToday() {
+    const day = getDay(Date.now());
+    setToday(day);
+    clearTimeout(midnightTimerRef.current);
+    midnightTimerRef.current = setTimeout(updateToday, getDayStart(addDays(day, 1)) - Date.now());
+  }, []);
 
-  useEffect(() => {
-    const tomorrow = addDays(today, 1);
-    const timer = setTimeout(() => setToday(tomorrow), getDayStart(tomorrow) - Date.now());
-    return () => clearTimeout(timer);
-  }, [today]);
+  // Timers stand still while the phone sleeps, so each return to the foreground restarts this one.
+  useForegroundEffect(updateToday);
+  useEffect(() => () => clearTimeout(midnightTimerRef.current), []);
 
   return today;
 }
