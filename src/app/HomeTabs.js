@@ -1,11 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useNavigationState } from '@react-navigation/native';
 import Activity from 'lucide-react-native/icons/activity';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Users from 'lucide-react-native/icons/users';
-import { YStack } from 'tamagui';
+import { enableScreens } from 'react-native-screens';
 import { Backdrop } from '../components/Backdrop.js';
 import { Icon } from '../components/Icon.js';
 import { TabBar } from '../components/TabBar.js';
@@ -18,22 +17,15 @@ import { ScheduleScreen } from '../features/schedule/ScheduleScreen.js';
 import { TeamHeader } from '../features/teams/components/TeamHeader.js';
 import { SyncNotice } from './notices/SyncNotice.js';
 
+// Hides the inactive tabs, which are transparent. It is the default only on phones.
+enableScreens();
+
 const Tab = createBottomTabNavigator();
 
 const TAB_OPTIONS = { headerShown: false, sceneStyle: { backgroundColor: 'transparent' } };
 
 function createTabOptions(title, icon) {
   return { title, tabBarIcon: ({ color, size }) => <Icon icon={icon} color={color} size={size} /> };
-}
-
-/** The tabs are transparent over one Backdrop, so each must hide while another is selected. */
-function TabScene({ routeKey, children }) {
-  const isSelected = useNavigationState(({ routes, index }) => routes[index].key === routeKey);
-  return (
-    <YStack flex={1} display={isSelected ? 'flex' : 'none'}>
-      {children}
-    </YStack>
-  );
 }
 
 export function HomeTabs() {
@@ -44,11 +36,7 @@ export function HomeTabs() {
     <Backdrop>
       <TeamHeader />
       <SyncNotice />
-      <Tab.Navigator
-        screenOptions={TAB_OPTIONS}
-        screenLayout={({ route, children }) => <TabScene routeKey={route.key}>{children}</TabScene>}
-        tabBar={(props) => <TabBar {...props} />}
-      >
+      <Tab.Navigator screenOptions={TAB_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
         <Tab.Screen name="Feed" component={FeedScreen} options={feedOptions} />
         <Tab.Screen
           name="Roster"

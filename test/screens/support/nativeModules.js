@@ -1,8 +1,13 @@
 // Replaces the native modules that jest-expo leaves out or leaves without behavior.
-import { ScrollView } from 'react-native';
+import { ScrollView, UIManager } from 'react-native';
 
 // Reanimated observes a scroll view through its native tag.
 ScrollView.prototype.getScrollableNode.mockReturnValue(1);
+
+// enableScreens checks that its native view is linked.
+UIManager.getViewManagerConfig.mockImplementation((name) =>
+  name === 'RNSScreen' ? {} : undefined,
+);
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
