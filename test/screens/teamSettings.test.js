@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { createUniqueEmail } from '../support/fixtures/accounts.js';
 import { createTeam } from '../support/fixtures/teams.js';
@@ -34,6 +34,16 @@ describe('the message of a sent invite', () => {
   test('can be selected', async () => {
     expect(await screen.findByText(/^Join Varsity/)).toHaveStyle({ userSelect: 'text' });
   });
+});
+
+test('an address typed while an invite is being sent is kept', async () => {
+  await fillField('Assistant’s email', createUniqueEmail());
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Invite' }));
+
+  fireEvent.changeText(screen.getByLabelText('Assistant’s email'), 'second@');
+  await screen.findByRole('button', { name: 'Invite', busy: false });
+
+  expect(screen.getByLabelText('Assistant’s email')).toHaveDisplayValue('second@');
 });
 
 test('deleting the team returns to Team Picker', async () => {

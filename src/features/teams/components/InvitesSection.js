@@ -20,8 +20,9 @@ export function InvitesSection() {
   });
 
   async function sendInvite({ email }) {
+    const submittedText = form.getValues('email');
     await inviteAssistant(sync, teamId, email);
-    form.reset();
+    if (form.getValues('email') === submittedText) form.reset();
   }
 
   return (
