@@ -20,13 +20,13 @@ export function AssignmentDetailScreen({ route }) {
 
   const completedCount = targets.filter((target) => target.status === 'completed').length;
   const hasResults = targets.some((target) => target.sets.length > 0);
+  // Offline the targets can be unavailable; the server then refuses if there are results.
+  const canCancel = isAssignmentActive(assignment) && targetsStatus !== 'loading' && !hasResults;
 
   const listHeader = (
     <YStack gap="$3">
       <AssignmentSummary assignment={assignment} />
-      {isAssignmentActive(assignment) && !hasResults ? (
-        <CancelAssignmentButton assignment={assignment} />
-      ) : null}
+      {canCancel ? <CancelAssignmentButton assignment={assignment} /> : null}
       {targets.length > 0 ? (
         <ListHeader title="Players" detail={`${completedCount} of ${targets.length} completed`} />
       ) : null}
