@@ -1,6 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
-import { DateTime } from 'luxon';
 import { useState } from 'react';
+import { formatClockTime } from '../lib/formatDates.js';
 import { Button } from './Button.js';
 import { PickerField } from './PickerField.js';
 import { Sheet } from './Sheet.js';
@@ -18,7 +18,7 @@ export function TimeField({ label, value, onChange, error, ...styleProps }) {
     <>
       <PickerField
         label={label}
-        valueText={DateTime.fromISO(value, { zone: 'utc' }).toFormat('h:mm a')}
+        valueText={formatClockTime(value)}
         icon={Clock}
         error={error}
         onPress={() => setIsOpen(true)}

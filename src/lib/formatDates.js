@@ -1,6 +1,8 @@
 import { getDay } from 'arcbook-functions/domain/days.js';
 import { timeFormat, utcFormat } from 'd3-time-format';
 
+const TIME_SPECIFIER = '%-I:%M %p';
+
 /** Formats a "YYYY-MM-DD" day with a strftime `specifier`. */
 export function formatDayAs(day, specifier) {
   return utcFormat(specifier)(new Date(day));
@@ -25,7 +27,12 @@ export function formatDayRange({ firstDay, lastDay }) {
 }
 
 export function formatTime(time) {
-  return timeFormat('%-I:%M %p')(new Date(time));
+  return timeFormat(TIME_SPECIFIER)(new Date(time));
+}
+
+/** Formats an "HH:mm" time of day. */
+export function formatClockTime(clockTime) {
+  return utcFormat(TIME_SPECIFIER)(new Date(`1970-01-01T${clockTime}:00Z`));
 }
 
 export function formatDateTime(time) {
