@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { memo } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { XStack } from 'tamagui';
 import { colors, glows, radii } from '../theme/tokens.js';
@@ -31,7 +32,7 @@ const GRADIENT = (
  * `variant` is primary, secondary or danger, and `icon` is a lucide component. `isBusy` shows a
  * spinner and ignores presses. Other props go to Touchable.
  */
-export function Button({
+export const Button = memo(function Button({
   label,
   variant = 'primary',
   icon,
@@ -74,4 +75,4 @@ export function Button({
       </XStack>
     </Touchable>
   );
-}
+});

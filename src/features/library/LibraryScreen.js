@@ -37,6 +37,31 @@ const SEGMENTS = {
   },
 };
 
+const LibraryHeader = memo(function LibraryHeader({
+  segment,
+  itemCount,
+  onSelectSegment,
+  onCreate,
+}) {
+  const { kind } = SEGMENTS[segment];
+  return (
+    <YStack gap="$4">
+      <Segments
+        label="Library"
+        options={SEGMENT_OPTIONS}
+        value={segment}
+        onChange={onSelectSegment}
+      />
+      {itemCount > 0 ? (
+        <ListHeader
+          title={formatCount(itemCount, kind)}
+          action={<Button label={`New ${kind}`} icon={Plus} isCompact onPress={() => onCreate()} />}
+        />
+      ) : null}
+    </YStack>
+  );
+});
+
 const LibraryRow = memo(function LibraryRow({ itemId, name, description, onOpen }) {
   return <ListRow title={name} subtitle={description} onPress={() => onOpen(itemId)} />;
 });
@@ -54,22 +79,12 @@ export function LibraryScreen({ navigation }) {
   const selectSegment = useCallback((value) => setParams({ segment: value }), [setParams]);
 
   const listHeader = (
-    <YStack gap="$4">
-      <Segments
-        label="Library"
-        options={SEGMENT_OPTIONS}
-        value={segment}
-        onChange={selectSegment}
-      />
-      {items.length > 0 ? (
-        <ListHeader
-          title={formatCount(items.length, kind)}
-          action={
-            <Button label={`New ${kind}`} icon={Plus} isCompact onPress={() => openEditor()} />
-          }
-        />
-      ) : null}
-    </YStack>
+    <LibraryHeader
+      segment={segment}
+      itemCount={items.length}
+      onSelectSegment={selectSegment}
+      onCreate={openEditor}
+    />
   );
   const emptyState = (
     <EmptyState
