@@ -1,6 +1,6 @@
 import { useDeferredValue } from 'react';
 
-/** Updates `children` after the rest of the screen has painted. For content that starts off screen. */
+/** Renders `children` after the rest of the screen has painted. For content that starts off screen. */
 export function Deferred({ children }) {
-  return useDeferredValue(children);
+  return useDeferredValue(children, null);
 }

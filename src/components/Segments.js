@@ -1,32 +1,38 @@
-import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { XStack } from 'tamagui';
-import { colors } from '../theme/tokens.js';
+import { colors, space } from '../theme/tokens.js';
 import { BarLabel } from './BarLabel.js';
-import { Touchable } from './Touchable.js';
+import { PlainTouchable } from './PlainTouchable.js';
 
-const Segment = memo(function Segment({ option, isSelected, onSelect }) {
+const styles = StyleSheet.create({
+  segment: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space[1],
+    paddingTop: space[0.5],
+    borderBottomWidth: 2,
+    borderColor: 'transparent',
+    outlineOffset: -2,
+  },
+  selected: { backgroundColor: colors.selectedFill, borderColor: colors.cyan },
+});
+
+function Segment({ label, isSelected, onPress }) {
   return (
-    <Touchable
+    <PlainTouchable
       role="radio"
-      label={option.label}
+      label={label}
       aria-checked={isSelected}
-      onPress={() => onSelect(option.value)}
-      flex={1}
-      alignItems="center"
-      justifyContent="center"
-      paddingHorizontal="$1"
-      paddingTop="$0.5"
-      backgroundColor={isSelected ? '$selectedFill' : 'transparent'}
-      borderBottomWidth={2}
-      borderColor={isSelected ? '$cyan' : 'transparent'}
-      outlineOffset={-2}
+      onPress={onPress}
+      style={[styles.segment, isSelected && styles.selected]}
     >
       <BarLabel color={isSelected ? colors.cyan : colors.textSecondary} fontSize={14}>
-        {option.label}
+        {label}
       </BarLabel>
-    </Touchable>
+    </PlainTouchable>
   );
-});
+}
 
 /** A segmented control for `options`, an array of `{value, label}`. `label` is its accessible name. */
 export function Segments({ label, options, value, onChange }) {
@@ -41,9 +47,9 @@ export function Segments({ label, options, value, onChange }) {
       {options.map((option) => (
         <Segment
           key={option.value}
-          option={option}
+          label={option.label}
           isSelected={option.value === value}
-          onSelect={onChange}
+          onPress={() => onChange(option.value)}
         />
       ))}
     </XStack>

@@ -1,4 +1,5 @@
 import { styled, Text } from 'tamagui';
+import { TEXT_TONES } from '../theme/textStyles.js';
 
 /**
  * Body text, and the base of the other text styles. All take `tone`, `weight` (use it instead of
@@ -14,13 +15,7 @@ export const Body = styled(Text, {
   variants: {
     // Inter's tabular figures also widen the hyphen, so names and sentences opt out.
     isProportional: { true: { fontVariant: ['proportional-nums'] } },
-    tone: {
-      default: { color: '$text' },
-      secondary: { color: '$textSecondary' },
-      accent: { color: '$cyan' },
-      danger: { color: '$danger' },
-      success: { color: '$success' },
-    },
+    tone: TEXT_TONES,
     weight: {
       regular: { fontFamily: '$body' },
       semibold: { fontFamily: '$semibold' },

@@ -25,6 +25,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   multiline: { minHeight: 2 * sizes.field, verticalAlign: 'top' },
+  toggle: { marginRight: space[1] },
 });
 
 /** A labelled text input. `isPassword` adds a visibility toggle; `ref` and other props go to TextInput. */
@@ -84,7 +85,7 @@ export const TextField = memo(function TextField({
             icon={isPasswordVisible ? EyeOff : Eye}
             label={isPasswordVisible ? 'Hide password' : 'Show password'}
             color={colors.textSecondary}
-            marginRight="$1"
+            style={styles.toggle}
             onPress={() => setIsPasswordVisible(!isPasswordVisible)}
           />
         ) : null}

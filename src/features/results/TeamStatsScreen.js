@@ -1,27 +1,23 @@
-import { sortTeamRows } from 'arcbook-functions/domain/teamStats.js';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useCallback, useState } from 'react';
-import { SectionList } from 'react-native';
-import { XStack, YStack } from 'tamagui';
-import { Deferred } from '../../components/Deferred.js';
+import { ScrollView } from 'react-native';
+import { XStack } from 'tamagui';
 import { EmptyState } from '../../components/EmptyState.js';
-import { FewShotsNote } from '../../components/FewShotsNote.js';
 import { Note } from '../../components/Note.js';
 import { QueryFallback } from '../../components/QueryFallback.js';
 import { listContentStyle, Screen } from '../../components/Screen.js';
-import { SectionHeading } from '../../components/Text.js';
 import { combineStatuses } from '../../hooks/useLiveRecords.js';
 import { formatDayRange } from '../../lib/formatDates.js';
 import { useRoster } from '../roster/services.js';
 import { SortButton, StatsHeader } from './components/StatsHeader.js';
-import { StatsRow } from './components/StatsRow.js';
+import { StatsRows } from './components/StatsRows.js';
 import { TimeFrameSelector } from './components/TimeFrameSelector.js';
 import { useTeamStats } from './services.js';
 import { toFrameParams, useTimeFrame } from './useTimeFrame.js';
 
 const NAME_COLUMN = { key: 'name', heading: 'Sort by name', name: 'name' };
 const CONTENT_STYLE = { ...listContentStyle, gap: 0 };
-const ROWS_PER_SCREEN = 8;
+const STATS_HEADER_INDEX = 2;
 
 export function TeamStatsScreen({ navigation }) {
   const roster = useRoster();
@@ -50,82 +46,24 @@ export function TeamStatsScreen({ navigation }) {
     );
   }
 
-  const sortedRows = sortTeamRows(rows, sort.column, sort.isDescending);
-  const currentRows = sortedRows.filter(({ rosterEntry }) => rosterEntry.removedAt === null);
-  const formerRows = sortedRows.filter(({ rosterEntry }) => rosterEntry.removedAt !== null);
-  const hasFormerShots = formerRows.some((row) => row.shots.attempted > 0);
-
-  function renderRow(row) {
-    if (row === total) {
-      return (
-        <StatsRow
-          title="Team"
-          detail={hasFormerShots ? 'with former players' : null}
-          row={row}
-          sortedColumn={sort.column}
-        />
-      );
-    }
-    const { displayName, jersey } = row.rosterEntry;
-    return (
-      <>
-        {row === formerRows[0] ? (
-          <SectionHeading marginTop="$4" marginBottom="$3">
-            Former players
-          </SectionHeading>
-        ) : null}
-        <StatsRow
-          title={displayName}
-          detail={jersey === null ? null : `#${jersey}`}
-          row={row}
-          sortedColumn={sort.column}
-          onOpen={openPlayer}
-        />
-      </>
-    );
-  }
-
-  function renderItem({ item, index }) {
-    return index < ROWS_PER_SCREEN ? renderRow(item) : <Deferred>{renderRow(item)}</Deferred>;
-  }
-
-  const listHeader = (
-    <>
-      <TimeFrameSelector frame={frame} range={range} onChange={setFrame} />
-      <XStack alignItems="center" justifyContent="space-between" gap="$2">
-        <Note flexShrink={1}>{range.firstDay ? formatDayRange(range) : 'All results'}</Note>
-        <SortButton column={NAME_COLUMN} sort={sort} onSort={setSort} alignItems="flex-end" />
-      </XStack>
-    </>
-  );
-  const listFooter = (
-    <YStack gap="$1" paddingTop="$2">
-      <Note>
-        Att counts every shot, free throws included. Done% is completed out of completed and missed
-        assignments.
-      </Note>
-      <FewShotsNote tallies={rows.flatMap(({ fg, two, three }) => [fg, two, three])} />
-    </YStack>
-  );
-
   return (
     <Screen hasTabBar isScrollable={false}>
-      <SectionList
-        stickySectionHeadersEnabled
-        initialNumToRender={ROWS_PER_SCREEN}
-        windowSize={3}
-        sections={
-          status === 'ready' ? [{ key: 'table', data: [total, ...currentRows, ...formerRows] }] : []
-        }
-        // Rows hold no state. Keyed by rank, a new order updates them instead of remounting them.
-        keyExtractor={(_, index) => String(index)}
-        renderSectionHeader={() => <StatsHeader sort={sort} onSort={setSort} />}
-        renderItem={renderItem}
-        ListHeaderComponent={listHeader}
-        ListFooterComponent={status === 'ready' ? listFooter : null}
-        ListEmptyComponent={<QueryFallback status={status} />}
+      <ScrollView
+        stickyHeaderIndices={status === 'ready' ? [STATS_HEADER_INDEX] : []}
         contentContainerStyle={CONTENT_STYLE}
-      />
+      >
+        <TimeFrameSelector frame={frame} range={range} onChange={setFrame} />
+        <XStack alignItems="center" justifyContent="space-between" gap="$2">
+          <Note flexShrink={1}>{range.firstDay ? formatDayRange(range) : 'All results'}</Note>
+          <SortButton column={NAME_COLUMN} sort={sort} onSort={setSort} alignItems="flex-end" />
+        </XStack>
+        {status === 'ready' ? <StatsHeader sort={sort} onSort={setSort} /> : null}
+        {status === 'ready' ? (
+          <StatsRows rows={rows} total={total} sort={sort} onOpen={openPlayer} />
+        ) : (
+          <QueryFallback status={status} />
+        )}
+      </ScrollView>
     </Screen>
   );
 }

@@ -16,17 +16,17 @@ export const ChartAxes = memo(function ChartAxes({ layout }) {
   ];
 
   return (
-    <G>
+    <G {...LABEL_STYLE}>
       <Path
         d={valueTicks.map(({ y }) => `M${CHART_BOUNDS.left},${y}H${width}`).join('')}
         stroke={colors.divider}
       />
       {valueTicks.map(({ label, y }, index) => (
-        <Text key={index} x={CHART_BOUNDS.left - 5} y={y + 4} textAnchor="end" {...LABEL_STYLE}>
+        <Text key={index} x={CHART_BOUNDS.left - 5} y={y + 4} textAnchor="end">
           {label}
         </Text>
       ))}
-      <Text x={CHART_BOUNDS.left} y={CHART_BOUNDS.barsTop - 7} {...LABEL_STYLE}>
+      <Text x={CHART_BOUNDS.left} y={CHART_BOUNDS.barsTop - 7}>
         Attempts
       </Text>
       <Path
@@ -34,7 +34,7 @@ export const ChartAxes = memo(function ChartAxes({ layout }) {
         stroke={colors.fieldBorder}
       />
       {dateTicks.map(({ day, x }, index) => (
-        <Text key={index} x={x} y={CHART_BOUNDS.height - 5} textAnchor="middle" {...LABEL_STYLE}>
+        <Text key={index} x={x} y={CHART_BOUNDS.height - 5} textAnchor="middle">
           {formatDayAs(day, spansYears ? '%b ’%y' : '%b %-d')}
         </Text>
       ))}

@@ -17,6 +17,17 @@ export function getBarPath({ x, barTop }) {
   return `M${x},${CHART_BOUNDS.barsBottom}V${barTop}`;
 }
 
+const AreaGradient = memo(function AreaGradient({ id }) {
+  return (
+    <Defs>
+      <LinearGradient id={id} x1={0} y1={0} x2={0} y2={1}>
+        <Stop offset={0} stopColor={colors.cyan} stopOpacity={0.22} />
+        <Stop offset={1} stopColor={colors.cyan} stopOpacity={0} />
+      </LinearGradient>
+    </Defs>
+  );
+});
+
 /** One path for all `points`, since each SVG element is a native view. */
 function Dots({ points, fill }) {
   if (points.length === 0) return null;
@@ -32,12 +43,7 @@ export const ChartSeries = memo(function ChartSeries({ layout }) {
 
   return (
     <G>
-      <Defs>
-        <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0} stopColor={colors.cyan} stopOpacity={0.22} />
-          <Stop offset={1} stopColor={colors.cyan} stopOpacity={0} />
-        </LinearGradient>
-      </Defs>
+      <AreaGradient id={gradientId} />
       <Path d={points.map(getBarPath).join('')} stroke={colors.blue} strokeWidth={barWidth} />
       <Path d={areaPath} fill={`url(#${gradientId})`} />
       <Path d={`M${CHART_BOUNDS.left},${averageY}H${width}`} {...AVERAGE_LINE_STYLE} />

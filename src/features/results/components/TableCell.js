@@ -1,22 +1,13 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { fontFamilies } from '../../../theme/fonts.js';
-import { colors } from '../../../theme/tokens.js';
+import { textStyles } from '../../../theme/textStyles.js';
 
 const MAX_UNBROKEN_LENGTH = 8;
 const MAX_FONT_SCALE = 1.3;
 
 const styles = StyleSheet.create({
-  value: {
-    fontFamily: fontFamilies.semibold,
-    fontSize: 14,
-    lineHeight: 20,
-    fontVariant: ['tabular-nums'],
-  },
-  detail: { fontFamily: fontFamilies.regular, fontSize: 11, lineHeight: 14 },
-  default: { color: colors.text },
-  accent: { color: colors.cyan },
-  secondary: { color: colors.textSecondary },
+  value: { fontSize: 14, lineHeight: 20, fontVariant: ['tabular-nums'] },
+  detail: { fontSize: 11, lineHeight: 14 },
   left: { textAlign: 'left', paddingRight: 2 },
   right: { textAlign: 'right' },
 });
@@ -39,14 +30,14 @@ export const TableCell = memo(function TableCell({
     <View role={role} style={{ flex }}>
       <Text
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={[styles.value, styles[tone], styles[textAlign]]}
+        style={[styles.value, textStyles.semibold, textStyles[tone], styles[textAlign]]}
       >
         {value}
       </Text>
       {detail ? (
         <Text
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={[styles.detail, styles.secondary, styles[textAlign]]}
+          style={[styles.detail, textStyles.regular, textStyles.secondary, styles[textAlign]]}
         >
           {insertBreakPoint(detail)}
         </Text>
