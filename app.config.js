@@ -45,6 +45,8 @@ export default {
   },
   web: { favicon: './assets/favicon.png', output: 'single', themeColor: colors.navy },
   plugins: [
+    // An app built with Xcode 27 stops at launch unless it uses UIKit scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 200, backgroundColor: colors.navy },
