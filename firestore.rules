@@ -203,6 +203,7 @@ service cloud.firestore {
           && data.drills is list && isInteger(data.drills.size(), 1, 20)
           && data.playerIds is list && isInteger(data.playerIds.size(), 1, 30)
           && data.dueAt is timestamp && isInteger(data.dueAt.year(), 2000, 2099)
+          && data.dueAt > request.time - duration.value(24, 'h')
           && (data.seriesId == null || isId(data.seriesId))
           && isInteger(data.seriesLength, 1, 12) && isInteger(data.seriesIndex, 0, data.seriesLength - 1);
       }

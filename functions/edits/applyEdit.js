@@ -25,7 +25,8 @@ const SIDE_EFFECTS = { createTeam: prepareTeamCreation, removePlayer: preparePla
  */
 export async function applyEdit(db, caller, data) {
   const now = Date.now();
-  const edit = parseRequest(editSchema, { ...data, coachId: caller.id, createdAt: now });
+  const request = parseRequest(editSchema, { createdAt: now, ...data, coachId: caller.id });
+  const edit = { ...request, createdAt: now, queuedAt: request.createdAt };
 
   return runInTransaction(db, async (context) => {
     const receipt = await readRecord(context, getReceiptCollection(caller.id), edit.id);

@@ -1,6 +1,7 @@
 import { buildActiveAssignmentsQuery } from '../assignments/queries.js';
 import { getDeletionBlocker } from '../domain/deletion.js';
 import { MESSAGES } from '../domain/messages.js';
+import { getDeadline } from '../domain/statuses.js';
 import { createRefusal } from '../lib/callable.js';
 import { queryRecords, readRecord } from '../lib/firestore.js';
 import { requireHeadCoach, requireMembership, requireTeamCapacity } from '../teams/memberships.js';
@@ -26,6 +27,17 @@ async function requireAssignableItem(context, { teamId, payload }) {
   }
 }
 
+/** Otherwise every player would miss an assignment that none of them had seen. */
+function requireTimelySync({ queuedAt, payload }) {
+  const deadlines = payload.occurrences.map(getDeadline);
+  if (deadlines.some((deadline) => queuedAt < deadline && deadline <= Date.now())) {
+    throw createRefusal(
+      'failed-precondition',
+      'It was overdue before it could sync. Assign it again.',
+    );
+  }
+}
+
 async function requireCancellableAssignment(context, { payload: { assignmentId } }) {
   const buildQuery = (collection) =>
     context.db.collection(collection).where('assignmentId', '==', assignmentId).limit(1);
@@ -46,7 +58,10 @@ async function requireCancellableAssignment(context, { payload: { assignmentId }
 const PRECONDITIONS = {
   deleteDrill: requireUnusedItem,
   deleteWorkout: requireUnusedItem,
-  createAssignments: requireAssignableItem,
+  createAssignments: (context, edit) => {
+    requireTimelySync(edit);
+    return requireAssignableItem(context, edit);
+  },
   cancelAssignment: requireCancellableAssignment,
 };
 

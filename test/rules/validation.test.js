@@ -128,6 +128,7 @@ describeWrite(
     ['31 players', { playerIds: Array(31).fill('player') }],
     ['a due time as text', { dueAt: 'tomorrow' }],
     ['a due time in the year 9999', { dueAt: new Date('9999-01-01') }],
+    ['a deadline that has passed', { dueAt: new Date('2020-01-01') }],
     ['13 occurrences', { seriesLength: 13 }],
   ],
 );

@@ -1,8 +1,11 @@
+import { buildAssignmentContent } from '../../functions/domain/assignmentContent.js';
+import { GRACE_PERIOD_MS } from '../../functions/domain/statuses.js';
 import { MESSAGES } from '../../functions/domain/messages.js';
 import { addPlayer } from '../../src/features/roster/services.js';
+import { createAssignments } from '../../src/features/schedule/services.js';
 import { NO_CONNECTION_MESSAGE } from '../../src/lib/errors.js';
-import { getRecord } from '../support/fixtures/records.js';
-import { applyEditAs } from '../support/fixtures/teams.js';
+import { findRecords, getRecord, waitUntil } from '../support/fixtures/records.js';
+import { addRosterPlayer, applyEditAs } from '../support/fixtures/teams.js';
 import { startDevice } from './support/devices.js';
 import { createTeamWithLibrary, editItem } from './support/library.js';
 
@@ -39,6 +42,25 @@ test('an owner’s edit of a missing document is refused instead of retried', as
   await editItem(device, { ...library.drill, id: device.sync.createId() }, { name: 'Floaters' });
   await device.waitForOutbox();
   expect(device.getOutboxEntries()).toMatchObject([{ refusal: 'This item no longer exists.' }]);
+});
+
+test('an assignment whose deadline passes in the outbox is refused', async () => {
+  const { team, head, drill } = library;
+  const player = await addRosterPlayer(team);
+  const content = buildAssignmentContent({ drills: [drill], playerIds: [player.id] });
+  const device = await startDevice(head);
+  await device.disconnect();
+  const deadline = Date.now() + 1000;
+  const dueTimes = [deadline - GRACE_PERIOD_MS];
+  await createAssignments(device.sync, { teamId: team.id, content, dueTimes });
+  await waitUntil(() => Date.now() > deadline);
+
+  await device.connect();
+  await device.waitForOutbox();
+  expect(device.getOutboxEntries()).toMatchObject([
+    { refusal: 'It was overdue before it could sync. Assign it again.' },
+  ]);
+  expect(await findRecords('assignments', { teamId: team.id })).toEqual([]);
 });
 
 test('an invalid edit is rejected before it is queued', async () => {
