@@ -89,6 +89,13 @@ describe('deletion', () => {
     expect(getStoredKeys()).toEqual(['profile', 'varsity-drills']);
   });
 
+  test('purgeOtherTeams deletes what another browser tab saved', async () => {
+    await saveSnapshots('varsity-drills');
+    await openStore().saveRecords('junior-drills', 'junior', RECORDS);
+    await store.purgeOtherTeams(['varsity']);
+    expect(getStoredKeys()).toEqual(['varsity-drills']);
+  });
+
   test('clear also deletes a save that was still waiting', async () => {
     store.saveRecords('drills', 'varsity', RECORDS);
     await store.clear();

@@ -37,6 +37,22 @@ test('a write that the server has not accepted is never stored as a snapshot', a
   expect(setItem.mock.calls.join()).not.toContain('Refused name');
 });
 
+test('an edit that syncs while its query is closed still shows offline', async () => {
+  const { head, drill, drillsSpec } = await createTeamWithLibrary();
+  const device = await startDevice(head, [drillsSpec]);
+  await device.disconnect();
+  await editItem(device, drill, { name: 'Baseline jumpers' });
+  device.specs = [];
+  await device.restart();
+  await device.connect();
+  await device.waitForOutbox();
+
+  await device.disconnect();
+  device.specs = [drillsSpec];
+  await device.restart();
+  expect(device.getRecords(drillsSpec)).toMatchObject([{ name: 'Baseline jumpers' }]);
+});
+
 test('a document of one team is not stored under another team', async () => {
   const { head, drillsSpec } = await createTeamWithLibrary();
   const otherDrill = await createDrill(await createTeam({ head }), { name: 'Junior layups' });

@@ -115,5 +115,7 @@ export function createLiveQueries({ listen, snapshotStore, onSnapshot, onError }
     }
   }
 
-  return { store, retainQuery, retryFailedQueries, closeQueries };
+  const isQueryOpen = (key) => subscriptions.has(key);
+
+  return { store, isQueryOpen, retainQuery, retryFailedQueries, closeQueries };
 }

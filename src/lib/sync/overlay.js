@@ -18,7 +18,7 @@ function applyWrite(record, write) {
   return { ...record, ...toPlainFields(fields), isPending: true };
 }
 
-function getCollectionWrites(edit, collection) {
+export function getCollectionWrites(edit, collection) {
   return buildEditWrites(edit).filter((write) => write.collection === collection);
 }
 

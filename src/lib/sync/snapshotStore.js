@@ -36,6 +36,14 @@ export function createSnapshotStore({ storage, coachId, maxTotalLength = MAX_TOT
     }).catch(logFailure);
   }
 
+  /** Another browser tab can have changed the index, so it is read again first. */
+  function runIndexOperation(operation) {
+    return runOperation(async () => {
+      entries = await loadEntries();
+      return operation();
+    });
+  }
+
   async function replaceEntries(nextEntries) {
     const nextKeys = new Set(nextEntries.map(({ key }) => key));
     for (const { key } of entries) {
@@ -66,15 +74,27 @@ export function createSnapshotStore({ storage, coachId, maxTotalLength = MAX_TOT
     /** Saves of one key that are waiting together are written once, with the latest records. */
     saveRecords(key, teamId, records) {
       unsavedRecords.set(key, records);
-      return runOperation(async () => {
+      return runIndexOperation(async () => {
         if (unsavedRecords.get(key) !== records) return;
         unsavedRecords.delete(key);
         await writeSnapshot(key, teamId, records);
       });
     },
 
+    /** Replaces the stored records, if there are any, with `update(records)`. */
+    updateRecords: (key, teamId, update) =>
+      runIndexOperation(async () => {
+        const records = await readRow(key);
+        if (records) await writeSnapshot(key, teamId, update(records));
+      }),
+
+    async listKeys(teamId) {
+      const storedEntries = (await runIndexOperation(() => entries)) ?? [];
+      return storedEntries.filter((entry) => entry.teamId === teamId).map(({ key }) => key);
+    },
+
     purgeOtherTeams: (teamIds) =>
-      runOperation(() =>
+      runIndexOperation(() =>
         replaceEntries(entries.filter(({ teamId }) => !teamId || teamIds.includes(teamId))),
       ),
 

@@ -10,6 +10,7 @@ import { openOutbox } from './outbox.js';
 import { buildFirestoreQuery, listenToQuery } from './queries.js';
 import { sendEdit } from './sendEdit.js';
 import { createSnapshotStore } from './snapshotStore.js';
+import { storeCommittedEdit } from './storeCommittedEdit.js';
 
 /**
  * Opens one coach's connection to the server: live queries over stored snapshots, and the outbox.
@@ -40,6 +41,7 @@ export async function openSyncClient({
 
   async function sendEntry(entry) {
     const { didOverwrite } = await sendEdit({ db, functions }, entry);
+    await storeCommittedEdit({ snapshotStore, liveQueries }, entry.edit);
     if (didOverwrite && entry.label) onConflict({ didWin: true, name: entry.label.name });
   }
 
