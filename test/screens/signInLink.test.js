@@ -39,3 +39,15 @@ test('a link that launches the app on another device asks for the email', async 
 
   expect(await screen.findByText('Create your first team')).toBeVisible();
 });
+
+test('a link that was dismissed works when it is tapped again', async () => {
+  const url = await requestSignInLink(createUniqueEmail());
+  await closeApp();
+  await resetDevice();
+  launchApp({ url });
+  await pressButton('Back to sign in');
+
+  await receiveUrl(url);
+
+  expect(await screen.findByText('Finish signing in')).toBeVisible();
+});
