@@ -1,4 +1,5 @@
 import { XStack, YStack } from 'tamagui';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { colors } from '../theme/tokens.js';
 import { Icon } from './Icon.js';
 import { Body, Detail } from './Text.js';
@@ -20,11 +21,11 @@ export function Banner({
   ...styleProps
 }) {
   const { role, iconColor, backgroundColor } = TONES[tone];
+  useAnnouncement([title, message].filter(Boolean).join('. '));
 
   return (
     <XStack
       role={role}
-      aria-live="polite"
       alignItems="center"
       gap="$3"
       paddingHorizontal="$3"

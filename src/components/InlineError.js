@@ -1,17 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { XStack, YStack } from 'tamagui';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { colors } from '../theme/tokens.js';
 import { Body } from './Text.js';
 
 /** An error line that screen readers announce. Renders nothing without a `message`. */
 export function InlineError({ message }) {
-  // VoiceOver and TalkBack do not announce an element for its alert role alone.
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
+  useAnnouncement(message);
   if (!message) return null;
 
   return (

@@ -1,7 +1,8 @@
 import { XStack } from 'tamagui';
 import { Card } from '../../../components/Card.js';
 import { InlineError } from '../../../components/InlineError.js';
-import { Body, CardTitle } from '../../../components/Text.js';
+import { StatusText } from '../../../components/StatusText.js';
+import { CardTitle } from '../../../components/Text.js';
 import { TextLink } from '../../../components/TextLink.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useSession } from '../../../hooks/useSession.js';
@@ -20,11 +21,11 @@ export function VerifyEmailCard({ checkVerification }) {
   return (
     <Card paddingBottom="$1">
       <CardTitle>Expecting an invite?</CardTitle>
-      <Body isProportional tone="secondary" aria-live="polite">
+      <StatusText isProportional tone="secondary">
         {sending.isDone
           ? `Open the link we sent to ${account.email}.`
           : `Verify ${account.email} to see invites sent to it.`}
-      </Body>
+      </StatusText>
       <InlineError message={sending.error ?? checking.error} />
       <XStack flexWrap="wrap" justifyContent="space-between" columnGap="$4">
         <TextLink

@@ -2,7 +2,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { Button } from '../../../components/Button.js';
 import { Sheet } from '../../../components/Sheet.js';
-import { Body } from '../../../components/Text.js';
+import { StatusText } from '../../../components/StatusText.js';
 
 /** Reorders or removes one listing without a drag. It stays open, for moves of several steps. */
 export function DrillActionsSheet({ title, index, itemCount, onMove, onRemove, onClose }) {
@@ -13,11 +13,7 @@ export function DrillActionsSheet({ title, index, itemCount, onMove, onRemove, o
 
   return (
     <Sheet isOpen title={title} onClose={onClose}>
-      <Body
-        role="status"
-        aria-live="polite"
-        tone="secondary"
-      >{`Position ${index + 1} of ${itemCount}`}</Body>
+      <StatusText tone="secondary">{`Position ${index + 1} of ${itemCount}`}</StatusText>
       <Button
         label="Move up"
         variant="secondary"

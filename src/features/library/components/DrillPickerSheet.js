@@ -6,6 +6,7 @@ import { Button } from '../../../components/Button.js';
 import { Chip } from '../../../components/Chip.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { Sheet } from '../../../components/Sheet.js';
+import { StatusText } from '../../../components/StatusText.js';
 import { Body } from '../../../components/Text.js';
 import { describeDrill, describeVolume } from '../descriptions.js';
 import { useLibrary } from '../services.js';
@@ -38,11 +39,11 @@ export function DrillPickerSheet({ isOpen, listedDrills, onAdd, onClose }) {
 
   const footer = (
     <>
-      <Body role="status" aria-live="polite" tone="secondary" textAlign="center">
+      <StatusText tone="secondary" textAlign="center">
         {isFull
           ? `A workout holds up to ${LIMITS.drillsPerWorkout} drills.`
           : describeVolume(listedDrills)}
-      </Body>
+      </StatusText>
       <XStack gap="$2">
         <Button label="New drill" variant="secondary" flex={1} onPress={openDrillEditor} />
         <Button label="Done" flex={1} onPress={onClose} />

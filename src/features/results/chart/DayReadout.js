@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { XStack, YStack } from 'tamagui';
 import { IconButton } from '../../../components/IconButton.js';
 import { Body } from '../../../components/Text.js';
+import { useChangeAnnouncement } from '../../../hooks/useAnnouncement.js';
 import { formatDayWithWeekday } from '../../../lib/formatDates.js';
 import { formatTally, joinDetails } from '../../../lib/formatText.js';
 import { METRIC_LABELS } from '../../../lib/labels.js';
@@ -18,6 +19,8 @@ export function DayReadout({ points, selectedIndex, metric, onSelectDay }) {
     formatTally(point),
     isSmallSample(point) && 'few shots',
   );
+  const dayText = formatDayWithWeekday(point.day);
+  useChangeAnnouncement(`${dayText}, ${figures}`);
 
   return (
     <XStack alignItems="center" marginHorizontal={-10}>
@@ -27,9 +30,9 @@ export function DayReadout({ points, selectedIndex, metric, onSelectDay }) {
         isDisabled={!previousPoint}
         onPress={() => onSelectDay(previousPoint.day)}
       />
-      <YStack role="status" aria-live="polite" flex={1}>
+      <YStack role="status" flex={1}>
         <Body isProportional weight="semibold" textAlign="center">
-          {formatDayWithWeekday(point.day)}
+          {dayText}
         </Body>
         <Body
           isProportional

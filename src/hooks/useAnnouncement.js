@@ -1,0 +1,28 @@
+import { useEffect, useRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** A browser announces the roles alert and status itself. VoiceOver and TalkBack need these hooks. */
+
+// Every screen in the stack shows the same notices, which are announced once.
+const shownMessages = [];
+
+/** Announces `message`, if any, when it appears or changes. */
+export function useAnnouncement(message) {
+  useEffect(() => {
+    if (!message) return;
+    if (!shownMessages.includes(message)) AccessibilityInfo.announceForAccessibility(message);
+    shownMessages.push(message);
+    return () => {
+      shownMessages.splice(shownMessages.indexOf(message), 1);
+    };
+  }, [message]);
+}
+
+/** Announces `message` only when it changes. */
+export function useChangeAnnouncement(message) {
+  const previousMessageRef = useRef(message);
+  useEffect(() => {
+    if (message !== previousMessageRef.current) AccessibilityInfo.announceForAccessibility(message);
+    previousMessageRef.current = message;
+  }, [message]);
+}
