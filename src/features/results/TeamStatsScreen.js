@@ -1,7 +1,7 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useCallback, useState } from 'react';
 import { ScrollView } from 'react-native';
-import { XStack } from 'tamagui';
+import { XStack, YStack } from 'tamagui';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Note } from '../../components/Note.js';
 import { QueryFallback } from '../../components/QueryFallback.js';
@@ -17,7 +17,6 @@ import { toFrameParams, useTimeFrame } from './useTimeFrame.js';
 
 const NAME_COLUMN = { key: 'name', heading: 'Sort by name', name: 'name' };
 const CONTENT_STYLE = { ...listContentStyle, gap: 0 };
-const STATS_HEADER_INDEX = 2;
 
 export function TeamStatsScreen({ navigation }) {
   const roster = useRoster();
@@ -48,16 +47,16 @@ export function TeamStatsScreen({ navigation }) {
 
   return (
     <Screen hasTabBar isScrollable={false}>
-      <ScrollView
-        stickyHeaderIndices={status === 'ready' ? [STATS_HEADER_INDEX] : []}
-        contentContainerStyle={CONTENT_STYLE}
-      >
+      {/* Not a sticky header, whose buttons lose taps on Android. */}
+      <YStack paddingHorizontal="$4" paddingTop="$2">
         <TimeFrameSelector frame={frame} range={range} onChange={setFrame} />
         <XStack alignItems="center" justifyContent="space-between" gap="$2">
           <Note flexShrink={1}>{range.firstDay ? formatDayRange(range) : 'All results'}</Note>
           <SortButton column={NAME_COLUMN} sort={sort} onSort={setSort} alignItems="flex-end" />
         </XStack>
         {status === 'ready' ? <StatsHeader sort={sort} onSort={setSort} /> : null}
+      </YStack>
+      <ScrollView contentContainerStyle={CONTENT_STYLE}>
         {status === 'ready' ? (
           <StatsRows rows={rows} total={total} sort={sort} onOpen={openPlayer} />
         ) : (

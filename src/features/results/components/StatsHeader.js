@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { XStack, YStack } from 'tamagui';
+import { XStack } from 'tamagui';
 import { BarLabel } from '../../../components/BarLabel.js';
 import { Touchable } from '../../../components/Touchable.js';
 import { colors } from '../../../theme/tokens.js';
@@ -34,24 +34,24 @@ export const SortButton = memo(function SortButton({
 
 export const StatsHeader = memo(function StatsHeader({ sort, onSort }) {
   return (
-    <YStack paddingBottom="$2">
-      <XStack
-        paddingLeft="$3"
-        backgroundColor="$navy"
-        borderWidth={1}
-        borderColor="$cardBorder"
-        borderRadius="$control"
-      >
-        {STATS_COLUMNS.map((column) => (
-          <SortButton
-            key={column.key}
-            column={column}
-            sort={sort}
-            onSort={onSort}
-            flex={column.flex}
-          />
-        ))}
-      </XStack>
-    </YStack>
+    <XStack
+      paddingLeft="$3"
+      backgroundColor="$navy"
+      borderWidth={1}
+      borderColor="$cardBorder"
+      borderRadius="$control"
+    >
+      {STATS_COLUMNS.map((column) => (
+        <SortButton
+          key={column.key}
+          column={column}
+          sort={sort}
+          onSort={onSort}
+          flex={column.flex}
+          // Yoga adds a minimum width to the flex share, which would misalign the columns.
+          minWidth={0}
+        />
+      ))}
+    </XStack>
   );
 });

@@ -7,7 +7,7 @@ import { Note } from '../../../components/Note.js';
 import { SectionHeading } from '../../../components/Text.js';
 import { StatsRow } from './StatsRow.js';
 
-const PLAYERS_PER_SCREEN = 7;
+const PLAYERS_PER_SCREEN = 6;
 
 /** The team's `total` above each player's row, former players last. `onOpen` receives a row. */
 export const StatsRows = memo(function StatsRows({ rows, total, sort, onOpen }) {
