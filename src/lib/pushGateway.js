@@ -1,7 +1,7 @@
 /**
  * The device half of the PushGateway interface; functions/push/notifyCoaches.js has `send`.
- * `registerDevice` asks for notification permission, tells the push vendor which coach uses this
- * device, and resolves to the device token, or to null when permission is denied.
+ * `registerDevice` asks for notification permission only while it is undetermined, tells the push
+ * vendor which coach uses this device, and resolves to the device token, or to null when denied.
  *
  * @typedef {{registerDevice: (coachId: string) => Promise<string | null>}} PushGateway
  */
