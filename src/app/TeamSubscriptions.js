@@ -1,7 +1,6 @@
 import { addDays } from 'arcbook-functions/domain/days.js';
 import { useLibrary } from '../features/library/services.js';
-import { useTeamLedgers } from '../features/results/services.js';
-import { DEFAULT_FRAME, useFrameRange } from '../features/results/useTimeFrame.js';
+import { useRecentLedgers } from '../features/results/useRecentLedgers.js';
 import { useRoster } from '../features/roster/services.js';
 import { useActiveAssignments, useWeekAssignments } from '../features/schedule/services.js';
 import { useTeamCoaches } from '../features/teams/services.js';
@@ -16,6 +15,6 @@ export function TeamSubscriptions() {
   useActiveAssignments();
   useWeekAssignments(today);
   useWeekAssignments(addDays(today, 7));
-  useTeamLedgers(useFrameRange(DEFAULT_FRAME));
+  useRecentLedgers();
   return null;
 }

@@ -6,7 +6,7 @@ import { QueryFallbackScreen } from '../../components/QueryFallbackScreen.js';
 import { Section } from '../../components/Section.js';
 import { StackScreen } from '../../components/StackScreen.js';
 import { combineStatuses } from '../../hooks/useLiveRecords.js';
-import { useAssignment } from '../schedule/services.js';
+import { useAssignment } from '../schedule/useAssignment.js';
 import { DrillResultCard } from './components/DrillResultCard.js';
 import { ResultSummary } from './components/ResultSummary.js';
 

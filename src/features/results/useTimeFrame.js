@@ -1,18 +1,10 @@
-import { getFrameRange, isValidFrame } from 'arcbook-functions/domain/timeFrames.js';
+import { isValidFrame } from 'arcbook-functions/domain/timeFrames.js';
 import { useCallback, useMemo } from 'react';
 import { useRouteParams } from '../../hooks/useRouteParams.js';
-import { useToday } from '../../hooks/useToday.js';
-
-export const DEFAULT_FRAME = { kind: '30d' };
+import { DEFAULT_FRAME, useFrameRange } from './useFrameRange.js';
 
 export function toFrameParams({ kind, firstDay, lastDay }) {
   return { frame: kind, from: firstDay, to: lastDay };
-}
-
-/** Returns the range of `frame` in the device's time zone; it moves on at midnight. */
-export function useFrameRange(frame) {
-  const today = useToday();
-  return useMemo(() => getFrameRange(frame, today), [frame, today]);
 }
 
 /** Returns {frame, range, setFrame}. The frame is kept in the route's params, and so in its URL. */

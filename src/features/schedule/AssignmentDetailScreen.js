@@ -12,7 +12,7 @@ import { formatDateTime } from '../../lib/formatDates.js';
 import { AssignmentSummary } from './components/AssignmentSummary.js';
 import { CancelAssignmentButton } from './components/CancelAssignmentButton.js';
 import { TargetCard } from './components/TargetCard.js';
-import { useAssignment } from './services.js';
+import { useAssignment } from './useAssignment.js';
 
 export function AssignmentDetailScreen({ route }) {
   const { status, assignment, targetsStatus, targets } = useAssignment(route.params.assignmentId);

@@ -1,12 +1,9 @@
 import { omitMalformedDrills } from 'arcbook-functions/domain/assignmentContent.js';
-import { addDays, getDayRange, getWeekStartDay } from 'arcbook-functions/domain/days.js';
+import { addDays, getDayRange, getWeekStartDay, isInRange } from 'arcbook-functions/domain/days.js';
 import { isDocumentId } from 'arcbook-functions/domain/ids.js';
-import { compareNames } from 'arcbook-functions/domain/names.js';
 import { ACTIVE_ASSIGNMENT_STATUSES } from 'arcbook-functions/domain/statuses.js';
-import { buildPendingTarget } from 'arcbook-functions/domain/targets.js';
 import { useLiveRecords } from '../../hooks/useLiveRecords.js';
 import { useTeam } from '../../hooks/useTeam.js';
-import { useRoster } from '../roster/services.js';
 
 /** Returns {status, assignments, week} for the Monday-to-Sunday week of `day`, earliest first. */
 export function useWeekAssignments(day) {
@@ -15,7 +12,10 @@ export function useWeekAssignments(day) {
   const week = getDayRange(monday, addDays(monday, 6));
   const range = { field: 'dueAt', start: week.start, end: week.end };
   const { status, records } = useLiveRecords({ collection: 'assignments', teamId, range });
-  return { status, week, assignments: [...records].sort((a, b) => a.dueAt - b.dueAt) };
+  // The active assignments are always live, so they can be newer than the week's snapshot.
+  const activeRecords = useActiveAssignments().filter(({ dueAt }) => isInRange(dueAt, week));
+  const recordsById = new Map([...records, ...activeRecords].map((record) => [record.id, record]));
+  return { status, week, assignments: [...recordsById.values()].sort((a, b) => a.dueAt - b.dueAt) };
 }
 
 export function useActiveAssignments() {
@@ -24,41 +24,19 @@ export function useActiveAssignments() {
   return useLiveRecords({ collection: 'assignments', teamId, oneOf }).records;
 }
 
-function useTargets(assignmentId, assignment) {
-  const { teamId } = useTeam();
-  const roster = useRoster();
-  const storedTargets = useLiveRecords({
-    collection: 'assignmentTargets',
-    teamId,
-    equals: { assignmentId },
-  });
-  if (!assignment || assignment.hasTargets) return storedTargets;
-
-  // Until the server has created the targets, every player's is pending.
-  const assignedEntries = roster.entries.filter((entry) =>
-    assignment.playerIds.includes(entry.playerId),
-  );
-  return {
-    status: roster.status,
-    records: assignedEntries.map((entry) => buildPendingTarget(assignment, entry)),
-  };
-}
-
-/** Returns {status, assignment, targetsStatus, targets}, with the targets ordered by name. */
-export function useAssignment(assignmentId) {
+/** Returns {status, assignment}. */
+export function useAssignmentRecord(assignmentId) {
   const { teamId } = useTeam();
   const spec = { collection: 'assignments', teamId, id: assignmentId };
   // The id comes from a URL, so it can be malformed.
   const { status, records } = useLiveRecords(spec, { isLocalOnly: !isDocumentId(assignmentId) });
   const [assignment] = records.map(omitMalformedDrills);
-  const targets = useTargets(assignmentId, assignment);
+  return { status, assignment };
+}
 
-  return {
-    status,
-    assignment,
-    targetsStatus: targets.status,
-    targets: [...targets.records].sort((a, b) => compareNames(a.playerName, b.playerName)),
-  };
+export function useTargetRecords(assignmentId) {
+  const { teamId } = useTeam();
+  return useLiveRecords({ collection: 'assignmentTargets', teamId, equals: { assignmentId } });
 }
 
 /** Creates one assignment of `content` (see buildAssignmentContent) for each of `dueTimes`. */

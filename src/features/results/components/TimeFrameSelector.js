@@ -6,7 +6,7 @@ import { InlineError } from '../../../components/InlineError.js';
 import { Segments } from '../../../components/Segments.js';
 import { formatDayRange } from '../../../lib/formatDates.js';
 import { toOptions } from '../../../lib/labels.js';
-import { DEFAULT_FRAME, useFrameRange } from '../useTimeFrame.js';
+import { DEFAULT_FRAME, useFrameRange } from '../useFrameRange.js';
 
 const FRAME_OPTIONS = toOptions({
   '7d': '7 days',
