@@ -7,7 +7,8 @@ export async function processInPages(query, processDocument) {
   while (!page.empty) {
     for (const snapshot of page.docs) {
       await processDocument(snapshot).catch((cause) => {
-        errors.push(new Error(`Processing failed: path=${snapshot.ref.path}`, { cause }));
+        const message = `Processing failed: path=${snapshot.ref.path} cause=${cause.stack}`;
+        errors.push(new Error(message));
       });
     }
     page = await query.startAfter(page.docs.at(-1)).limit(PAGE_SIZE).get();

@@ -73,6 +73,11 @@ export async function runStatusJob(services, now = Date.now()) {
 
   const errors = [...openingErrors, ...closingErrors, ...expiryErrors];
   if (errors.length > 0) {
-    throw new AggregateError(errors, `Status job failed for ${errors.length} documents`);
+    // The scheduler's wrapper logs only the message.
+    const details = errors.map((error) => error.message).join('\n');
+    throw new AggregateError(
+      errors,
+      `Status job failed for ${errors.length} documents\n${details}`,
+    );
   }
 }

@@ -105,7 +105,7 @@ test('one failing assignment is reported and does not stop the others', async ()
 
   const job = runStatusJob(services).finally(() => corruptReference.delete());
 
-  await expect(job).rejects.toThrow('Status job failed for 1 documents');
+  await expect(job).rejects.toThrow(`path=${corruptReference.path} cause=TypeError`);
   expect(await getAssignmentStatus(assignment)).toBe('closed');
 });
 
