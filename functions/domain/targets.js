@@ -1,4 +1,3 @@
-import { groupBy } from './groupBy.js';
 import { getOutcome } from './statuses.js';
 
 export function buildPendingTarget(assignment, rosterEntry) {
@@ -14,15 +13,10 @@ export function buildPendingTarget(assignment, rosterEntry) {
   };
 }
 
-/** Returns whether `sessions`, from ledgers, hold a result or an outcome that `targets` lack. */
-export function areTargetsOutdated(targets, sessions) {
-  return [...groupBy(sessions, (session) => session.playerId)].some(
-    ([playerId, playerSessions]) => {
-      const target = targets.find((candidate) => candidate.playerId === playerId);
-      if (!target) return true;
-      const resultCount = playerSessions.flatMap((session) => session.results).length;
-      const hasOutcome = playerSessions.some((session) => session.outcome);
-      return resultCount > target.sets.length || (hasOutcome && !getOutcome(target));
-    },
-  );
+/** Returns whether its assignment's `sessions` hold a result or an outcome that `target` lacks. */
+export function isTargetOutdated(target, sessions) {
+  const playerSessions = sessions.filter((session) => session.playerId === target.playerId);
+  const resultCount = playerSessions.flatMap((session) => session.results).length;
+  const hasOutcome = playerSessions.some((session) => session.outcome);
+  return resultCount > target.sets.length || (hasOutcome && !getOutcome(target));
 }

@@ -11,6 +11,7 @@ import { renderOfflineHook } from './support/offlineHooks.js';
 
 const NOW = Date.now();
 const ASSIGNMENT = buildAssignment({ teamId: 'team', dueAt: NOW, hasTargets: true });
+const PENDING_TARGET = buildTarget(ASSIGNMENT, [], { now: NOW });
 const SETS = [buildResult(14, 20, { recordedAt: NOW })];
 
 test('a week shows an active assignment that its own snapshot predates', async () => {
@@ -21,21 +22,40 @@ test('a week shows an active assignment that its own snapshot predates', async (
   expect(result.current.assignments).toEqual([ASSIGNMENT]);
 });
 
-test.each([
-  ['before a result', 'unavailable', { targetSets: [], ledgerSets: SETS }],
-  ['before a miss', 'unavailable', { targetSets: [], ledgerSets: [] }],
-  ['after the last result', 'ready', { targetSets: SETS, ledgerSets: SETS }],
-])('targets saved %s are %s', async (_time, expectedStatus, { targetSets, ledgerSets }) => {
+async function loadAssignment({ targets, ledgerSets }) {
   const snapshots = {
     assignments: [ASSIGNMENT],
-    assignmentTargets: [buildTarget(ASSIGNMENT, targetSets, { now: NOW })],
+    assignmentTargets: targets,
     ledgers: buildTargetLedgers(ASSIGNMENT, ledgerSets),
   };
-
   const { result } = await renderOfflineHook(() => useAssignment(ASSIGNMENT.id), {
     ledgerMonths: snapshots.ledgers.map(({ month }) => month),
     getStoredRecords: ({ collection }) => snapshots[collection],
   });
+  return result.current;
+}
 
-  expect(result.current.targetsStatus).toBe(expectedStatus);
+test.each([
+  ['a result', SETS],
+  ['a miss', []],
+])('only the target that was saved before %s is left out', async (_event, ledgerSets) => {
+  const otherTarget = { ...PENDING_TARGET, playerId: 'ana' };
+
+  const assignment = await loadAssignment({ targets: [PENDING_TARGET, otherTarget], ledgerSets });
+
+  expect(assignment).toMatchObject({ targetsStatus: 'unavailable', targets: [otherTarget] });
+});
+
+test('a target saved after its last result is shown', async () => {
+  const targets = [buildTarget(ASSIGNMENT, SETS)];
+
+  const assignment = await loadAssignment({ targets, ledgerSets: SETS });
+
+  expect(assignment).toMatchObject({ targetsStatus: 'ready', targets });
+});
+
+test('results are known from the ledgers when no target was saved', async () => {
+  const assignment = await loadAssignment({ targets: null, ledgerSets: SETS });
+
+  expect(assignment.hasResults).toBe(true);
 });

@@ -15,11 +15,12 @@ import { TargetCard } from './components/TargetCard.js';
 import { useAssignment } from './useAssignment.js';
 
 export function AssignmentDetailScreen({ route }) {
-  const { status, assignment, targetsStatus, targets } = useAssignment(route.params.assignmentId);
+  const { status, assignment, hasResults, targetsStatus, targets } = useAssignment(
+    route.params.assignmentId,
+  );
   if (!assignment) return <QueryFallbackScreen title="Assignment" status={status} />;
 
   const completedCount = targets.filter((target) => target.status === 'completed').length;
-  const hasResults = targets.some((target) => target.sets.length > 0);
   // Offline the targets can be unavailable; the server then refuses if there are results.
   const canCancel = isAssignmentActive(assignment) && targetsStatus !== 'loading' && !hasResults;
 
@@ -27,7 +28,7 @@ export function AssignmentDetailScreen({ route }) {
     <YStack gap="$3">
       <AssignmentSummary assignment={assignment} />
       {canCancel ? <CancelAssignmentButton assignment={assignment} /> : null}
-      {targets.length > 0 ? (
+      {targetsStatus === 'ready' && targets.length > 0 ? (
         <ListHeader title="Players" detail={`${completedCount} of ${targets.length} completed`} />
       ) : null}
     </YStack>
@@ -45,11 +46,11 @@ export function AssignmentDetailScreen({ route }) {
         renderItem={({ item }) => <TargetCard assignment={assignment} target={item} />}
         initialNumToRender={5}
         ListHeaderComponent={listHeader}
-        ListEmptyComponent={
-          targetsStatus === 'ready' ? null : <QueryFallback status={targetsStatus} />
-        }
         ListFooterComponent={
-          <FewShotsNote tallies={targets.map((target) => sumShots(target.sets))} />
+          <>
+            <FewShotsNote tallies={targets.map((target) => sumShots(target.sets))} />
+            {targetsStatus === 'ready' ? null : <QueryFallback status={targetsStatus} />}
+          </>
         }
         contentContainerStyle={listContentStyle}
       />
