@@ -48,12 +48,14 @@ export function TeamStatsScreen({ navigation }) {
   return (
     <Screen hasTabBar isScrollable={false}>
       {/* Not a sticky header, whose buttons lose taps on Android. */}
-      <YStack paddingHorizontal="$4" paddingTop="$2">
-        <TimeFrameSelector frame={frame} range={range} onChange={setFrame} />
-        <XStack alignItems="center" justifyContent="space-between" gap="$2">
-          <Note flexShrink={1}>{range.firstDay ? formatDayRange(range) : 'All results'}</Note>
-          <SortButton column={NAME_COLUMN} sort={sort} onSort={setSort} alignItems="flex-end" />
-        </XStack>
+      <YStack paddingHorizontal="$4" paddingTop="$2" maxHeight="60%">
+        <ScrollView alwaysBounceVertical={false}>
+          <TimeFrameSelector frame={frame} range={range} onChange={setFrame} />
+          <XStack alignItems="center" justifyContent="space-between" gap="$2">
+            <Note flexShrink={1}>{range.firstDay ? formatDayRange(range) : 'All results'}</Note>
+            <SortButton column={NAME_COLUMN} sort={sort} onSort={setSort} alignItems="flex-end" />
+          </XStack>
+        </ScrollView>
         {status === 'ready' ? <StatsHeader sort={sort} onSort={setSort} /> : null}
       </YStack>
       <ScrollView contentContainerStyle={CONTENT_STYLE}>
