@@ -1,5 +1,5 @@
 import { XStack, YStack } from 'tamagui';
-import { useAnnouncement } from '../hooks/useAnnouncement.js';
+import { useSharedAnnouncement } from '../hooks/useAnnouncement.js';
 import { colors } from '../theme/tokens.js';
 import { Icon } from './Icon.js';
 import { Body, Detail } from './Text.js';
@@ -21,7 +21,7 @@ export function Banner({
   ...styleProps
 }) {
   const { role, iconColor, backgroundColor } = TONES[tone];
-  useAnnouncement([title, message].filter(Boolean).join('. '));
+  useSharedAnnouncement([title, message].filter(Boolean).join('. '));
 
   return (
     <XStack

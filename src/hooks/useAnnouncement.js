@@ -3,13 +3,18 @@ import { AccessibilityInfo } from 'react-native';
 
 /** A browser announces the roles alert and status itself. VoiceOver and TalkBack need these hooks. */
 
-// Every screen in the stack shows the same notices, which are announced once.
 const shownMessages = [];
 
 /** Announces `message`, if any, when it appears or changes. */
 export function useAnnouncement(message) {
   useEffect(() => {
-    if (!message) return;
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+}
+
+/** Like useAnnouncement, but only once for a `message` that several screens of the stack show. */
+export function useSharedAnnouncement(message) {
+  useEffect(() => {
     if (!shownMessages.includes(message)) AccessibilityInfo.announceForAccessibility(message);
     shownMessages.push(message);
     return () => {
