@@ -16,7 +16,7 @@ export default {
   name: 'Arcbook',
   slug: 'arcbook',
   scheme: 'arcbook',
-  version: '1.0.1',
+  version: '1.0.2',
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: colors.navy,
