@@ -1,6 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
-import { formatDayAs } from '../lib/formatDates.js';
+import { formatDayWithYear } from '../lib/formatDates.js';
 import { DayPicker } from './DayPicker.js';
 import { PickerField } from './PickerField.js';
 import { Sheet } from './Sheet.js';
@@ -21,7 +21,7 @@ export function DateField({ label, value, onChange, minDay, maxDay, error, ...st
     <>
       <PickerField
         label={label}
-        valueText={value && formatDayAs(value, '%b %-d, %Y')}
+        valueText={value && formatDayWithYear(value)}
         placeholder="Pick a date"
         icon={Calendar}
         error={error}

@@ -8,10 +8,14 @@ export function formatDayAs(day, specifier) {
   return utcFormat(specifier)(new Date(day));
 }
 
+export function formatDayWithYear(day) {
+  return formatDayAs(day, '%b %-d, %Y');
+}
+
 /** "Jan 8", with the year when it is not the current one. */
 export function formatDay(day) {
   const isCurrentYear = day.startsWith(String(new Date().getFullYear()));
-  return formatDayAs(day, isCurrentYear ? '%b %-d' : '%b %-d, %Y');
+  return isCurrentYear ? formatDayAs(day, '%b %-d') : formatDayWithYear(day);
 }
 
 export function formatDayWithWeekday(day) {

@@ -1,7 +1,7 @@
 import { db } from '../support/fixtures/isolatedProject.js';
 import { createRecordingPushGateway } from '../../dev/push/recordingPushGateway.js';
 import { getTargetId } from '../../functions/domain/ids.js';
-import { getFrameRange } from '../../functions/domain/timeFrames.js';
+import { SEASON_RANGE } from '../../functions/domain/timeFrames.js';
 import { processShotResult } from '../../functions/results/processShotResult.js';
 import { getTeamStats } from '../../src/features/results/ledgerStats.js';
 import { findRecords, getRecord } from '../support/fixtures/records.js';
@@ -74,7 +74,7 @@ export function getPushes(coach) {
 export async function getSeasonTotals(team) {
   const rosterEntries = await findRecords('rosterEntries', { teamId: team.id });
   const ledgers = await findRecords('ledgers', { teamId: team.id });
-  return getTeamStats(rosterEntries, ledgers, getFrameRange({ kind: 'season' })).total;
+  return getTeamStats(rosterEntries, ledgers, SEASON_RANGE).total;
 }
 
 /** Resolves to the message with which `request` is refused, or to null if it succeeds. */

@@ -1,8 +1,7 @@
-import { getFrameRange } from '../../../functions/domain/timeFrames.js';
+import { SEASON_RANGE } from '../../../functions/domain/timeFrames.js';
 import { getTeamStats } from '../../../src/features/results/ledgerStats.js';
 import { getTeamLedgerSpecs } from '../../../src/features/results/services.js';
 
-const SEASON_RANGE = getFrameRange({ kind: 'season' });
 const LISTED_COLLECTIONS = [
   'drills',
   'workouts',
